@@ -1,0 +1,38 @@
+// A date is a "YYYY-MM-DD" string and a month is "YYYY-MM"; both compare correctly with < and >.
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the calendar date that `localDate` has in the host's time zone. */
+export const toDateString = localDate => formatISO(localDate, { representation: 'date' });
+
+export const addDaysToDate = (date, dayCount) => toDateString(addDays(parseISO(date), dayCount));
+
+export const getYear = date => Number(date.slice(0, 4));
+
+export const getMonth = date => date.slice(0, 7);
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export const getWeekday = date => getISODay(parseISO(date));
+
+export const addMonthsToMonth = (month, monthCount) =>
+    getMonth(toDateString(addMonths(parseISO(month), monthCount)));
+
+export const getMonthRange = month => ({
+    startDate: `${month}-01`,
+    endDate: toDateString(endOfMonth(parseISO(month))),
+});
+
+/** Counts both ends of the range. */
+export const countDates = (startDate, endDate) =>
+    differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+
+export const listDates = (startDate, endDate) =>
+    startDate > endDate
+        ? []
+        : eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toDateString);

@@ -1,0 +1,12 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_AMOUNT = 99_999_999_999.99;
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const FILE_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
+export const MIN_YEAR = 2000;
+export const MAX_YEAR = 2100;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
