@@ -1,0 +1,41 @@
+import { DAY_MS } from '@rekan/rules/timeZones';
+import { buildBulkInsert } from '../database/sql.js';
+import { generateCode, hashSecret } from './secrets.js';
+
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
+
+const UPSERT_INVITES = `
+    ${buildBulkInsert('invites', 'rows', { memberId: 'uuid', codeHash: 'text', expiresAt: 'timestamptz' })}
+    on conflict (member_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at`;
+
+/** Gives each of `members` a new code that replaces any earlier one, and mails it. */
+export const issueInvites = async ({ db, now, caller, outbox }, members) => {
+    const expiresAt = new Date(now.getTime() + INVITE_LIFETIME_MS);
+    const invites = members.map(member => ({ member, code: generateCode(), expiresAt }));
+    const rows = invites.map(({ member, code }) => ({
+        memberId: member.id,
+        codeHash: hashSecret(code),
+        expiresAt,
+    }));
+    await db.raw(UPSERT_INVITES, { rows: JSON.stringify(rows) });
+
+    for (const { member, code } of invites) {
+        outbox.enqueueMail('sendMail', {
+            recipient: { name: member.name, email: member.email, language: member.language },
+            template: 'invite',
+            params: { code, orgName: caller.org.name },
+        });
+    }
+    return invites;
+};
+
+export const findUnusedInvite = (db, code) =>
+    db('invites')
+        .join('members', 'members.id', 'invites.memberId')
+        .where({ codeHash: hashSecret(code), used: false })
+        .first('memberId', 'orgId', 'email', 'expiresAt');
+
+export const selectUninvitedMembers = ({ db, orgId }) =>
+    db('members')
+        .where({ orgId, active: true, userId: null })
+        .whereRaw('not exists (select from invites where invites.member_id = members.id)');

@@ -1,0 +1,26 @@
+import { Refusal } from '@rekan/rules/refusal';
+import express from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { LOG_SERIALIZERS } from '../logger.js';
+import { createRouteHandler } from './dispatch.js';
+import { sendError } from './errors.js';
+
+const disableCaching = (_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+};
+
+export const createApp = (services, routes) => {
+    const app = express();
+    app.set('etag', false);
+    app.set('trust proxy', services.settings.trustedProxyCount);
+    app.use(pinoHttp({ logger: services.logger, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
+    app.use(helmet(), disableCaching);
+    for (const route of routes) {
+        app[route.method.toLowerCase()](route.path, createRouteHandler(services, route));
+    }
+    app.use((_request, _response, next) => next(new Refusal('not_found')));
+    app.use(sendError);
+    return app;
+};

@@ -1,0 +1,72 @@
+import { Refusal } from '@rekan/rules/refusal';
+import { findCaller } from '../accounts/caller.js';
+import { runTransaction } from '../database/transaction.js';
+import { FileReply } from './fileReply.js';
+import { handleOnce } from './idempotency.js';
+import { getLanguage, parseRouteInput, readJsonBody } from './input.js';
+import { receiveUpload, removeUpload } from './upload.js';
+
+const authorize = async ({ db, now }, route, request) => {
+    const [, token] = request.headers.authorization?.match(/^Bearer (\S+)$/i) ?? [];
+    const caller = token && (await findCaller(db, token, now));
+    if (!caller) {
+        throw new Refusal('unauthenticated');
+    }
+    if (route.access === 'hr_admin' && !caller.isHrAdmin) {
+        throw new Refusal('forbidden');
+    }
+    return caller;
+};
+
+const runCallerTransaction = (context, route, request, work) => {
+    const { services, orgId, caller } = context;
+    const options = { orgId, actorId: caller.member.id, orgLock: route.orgLock };
+    return runTransaction(services, options, async transaction => {
+        // The caller may have been deactivated or demoted while this request waited for the lock.
+        const currentCaller = route.orgLock ? await authorize(transaction, route, request) : caller;
+        return work({ ...context, ...transaction, caller: currentCaller });
+    });
+};
+
+const runRoute = async (services, route, request, response) => {
+    const context = {
+        services,
+        db: services.db,
+        now: services.clock.now(),
+        language: getLanguage(request),
+    };
+    if (route.access === 'public') {
+        context.address = request.ip;
+    } else {
+        context.caller = await authorize(context, route, request);
+        context.orgId = context.caller.org.id;
+        context.runTransaction = work => runCallerTransaction(context, route, request, work);
+    }
+    if (route.upload) {
+        context.upload = await receiveUpload(context, route.upload, request, response);
+    } else if (route.method !== 'GET') {
+        await readJsonBody(request, response);
+    }
+    Object.assign(context, parseRouteInput(route.input, request, context.language));
+    context.prepared = await route.prepare?.(context);
+    if (!route.transaction) {
+        return route.handle(context);
+    }
+    const idempotencyKey = route.idempotent && request.headers['idempotency-key'];
+    return context.runTransaction(transactionContext =>
+        idempotencyKey
+            ? handleOnce(transactionContext, route, idempotencyKey)
+            : route.handle(transactionContext),
+    );
+};
+
+export const createRouteHandler = (services, route) => async (request, response) => {
+    const reply = await runRoute(services, route, request, response).finally(() => removeUpload(request));
+    if (reply instanceof FileReply) {
+        await reply.send(response);
+    } else if (reply === undefined) {
+        response.status(204).end();
+    } else {
+        response.json(reply);
+    }
+};

@@ -1,0 +1,119 @@
+import { Refusal } from '@rekan/rules/refusal';
+import { idField, idParams } from '@rekan/rules/schemas/fields';
+import { requestQuery, saveRequestSchema } from '@rekan/rules/schemas/requests';
+import { pick } from 'es-toolkit';
+import * as z from 'zod';
+import { selectOverdueSteps } from '../approvals/reminders.js';
+import { loadPage, orderBySeq } from '../database/pagination.js';
+import { selectMemberName } from '../database/sql.js';
+import { defineRoute } from '../http/route.js';
+import { findMember, lockMember } from '../people/members.js';
+import { REQUEST_FIELDS } from './requestStore.js';
+import { fileRequest } from './submission.js';
+import { REQUEST_TYPE_MODULES } from './types/index.js';
+import { loadVisibleRequest, presentRequest, reloadRequest } from './visibility.js';
+import { requireWithdrawable, withdrawRequest } from './withdrawal.js';
+
+const NEWEST_FIRST = orderBySeq('requests');
+
+const selectRequests = ({ db, query }) =>
+    db('requests')
+        .where(pick(query, ['type', 'status', 'memberId']))
+        .select('seq', ...REQUEST_FIELDS);
+
+const lockOwnRequest = async context => {
+    await lockMember(context, context.actorId);
+    const request = await loadVisibleRequest(context, context.params.id);
+    if (request.memberId !== context.actorId) {
+        throw new Refusal('forbidden');
+    }
+    return request;
+};
+
+const loadInsights = async (context, request) => {
+    const typeModule = REQUEST_TYPE_MODULES[request.type];
+    if (!request.submittedAt || !typeModule.loadInsights) {
+        return {};
+    }
+    return typeModule.loadInsights(context, request, await findMember(context, request.memberId));
+};
+
+export const requestRoutes = [
+    defineRoute('GET /requests', {
+        summary: "List the caller's requests, newest first",
+        access: 'member',
+        input: { query: requestQuery },
+        handle: context =>
+            loadPage(
+                selectRequests(context).where({ memberId: context.caller.member.id }),
+                context.query,
+                NEWEST_FIRST,
+            ),
+    }),
+
+    defineRoute('POST /requests', {
+        summary: 'Submit a request, or save it as a draft',
+        access: 'member',
+        input: { body: saveRequestSchema },
+        orgLock: 'shared',
+        handle: async context => reloadRequest(context, await fileRequest(context, context.body)),
+    }),
+
+    defineRoute('GET /requests/:id', {
+        summary: 'Read a request with its steps, attachments and what is needed to judge it',
+        access: 'member',
+        input: { params: idParams },
+        handle: async context => {
+            const request = await loadVisibleRequest(context, context.params.id);
+            return { ...presentRequest(context, request), insights: await loadInsights(context, request) };
+        },
+    }),
+
+    defineRoute('POST /requests/:id/submit', {
+        summary: 'Submit a draft',
+        access: 'member',
+        input: { params: idParams },
+        orgLock: 'shared',
+        handle: async context => {
+            const { id, type, payload, status } = await lockOwnRequest(context);
+            if (status !== 'draft' && status !== 'pending') {
+                throw new Refusal(status === 'withdrawn' ? 'request_withdrawn' : 'request_decided');
+            }
+            return reloadRequest(context, await fileRequest(context, { id, type, payload }));
+        },
+    }),
+
+    defineRoute('POST /requests/:id/withdraw', {
+        summary: 'Withdraw a draft, a pending request, or approved leave that has not started',
+        access: 'member',
+        input: { params: idParams },
+        orgLock: 'shared',
+        handle: async context => {
+            const request = await lockOwnRequest(context);
+            requireWithdrawable(request, context.caller.today);
+            await withdrawRequest(context, request);
+            return reloadRequest(context, request.id);
+        },
+    }),
+
+    defineRoute('GET /admin/requests', {
+        summary: "List the organization's submitted requests, newest first",
+        access: 'hr_admin',
+        input: {
+            query: requestQuery.extend({ memberId: idField.optional(), overdue: z.stringbool().optional() }),
+        },
+        handle: context => {
+            const { db, orgId, query } = context;
+            const overdueSteps = selectOverdueSteps(context).whereRaw('request_id = requests.id');
+            const requests = selectRequests(context)
+                .where({ orgId })
+                .whereNotNull('submittedAt')
+                .select(db.raw(`${selectMemberName('requests.member_id')} as member_name`))
+                .select(db.raw('exists ? as overdue', [overdueSteps]));
+            if (query.overdue) {
+                requests.where({ status: 'pending' }).whereExists(overdueSteps);
+            }
+            return loadPage(requests, query, NEWEST_FIRST);
+        },
+    }),
+];

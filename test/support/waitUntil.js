@@ -1,0 +1,16 @@
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/** Polls `getResult` and resolves to its first truthy result. */
+export const waitUntil = async (getResult, timeoutMs = 30_000) => {
+    const deadline = Date.now() + timeoutMs;
+    while (Date.now() < deadline) {
+        const result = await getResult();
+        if (result) {
+            return result;
+        }
+        await setTimeout(POLL_INTERVAL_MS);
+    }
+    throw new Error(`Condition was not met within ${timeoutMs} ms: ${getResult}`);
+};
