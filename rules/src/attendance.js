@@ -62,7 +62,7 @@ const resolveClockOut = ({ records, deviceTime }) => {
 };
 
 const resolveTapWithoutIntent = tap => {
-    const { records, shift, deviceTime } = tap;
+    const { records, deviceTime } = tap;
     const repeatedRecord = records.find(({ clockIn, clockOut }) =>
         [clockIn, clockOut].some(time => isWithin(REPEAT_WINDOW_MS, time, deviceTime)),
     );

@@ -36,3 +36,17 @@ export const listDates = (startDate, endDate) =>
     startDate > endDate
         ? []
         : eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toDateString);
+
+/** Turns sorted `dates` into one {startDate, endDate} for each run of consecutive dates. */
+export const groupConsecutiveDates = dates => {
+    const ranges = [];
+    for (const date of dates) {
+        const lastRange = ranges.at(-1);
+        if (lastRange && addDaysToDate(lastRange.endDate, 1) === date) {
+            lastRange.endDate = date;
+        } else {
+            ranges.push({ startDate: date, endDate: date });
+        }
+    }
+    return ranges;
+};

@@ -1,5 +1,5 @@
-import { runTransaction } from '../database/transaction.js';
 import { prepareQuery } from '../database/sql.js';
+import { runTransaction } from '../database/transaction.js';
 import { findCaller, getSessionCutoffs } from './caller.js';
 import { generateToken, hashSecret } from './secrets.js';
 

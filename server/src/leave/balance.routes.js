@@ -45,7 +45,7 @@ export const balanceRoutes = [
             const { params, query } = context;
             const member = await loadSelfOrSupervised(context, query.memberId);
             const balance = await loadBalance(context, member, { ...params, year: query.year });
-            return { ...balance, lines: await listStatementLines(context, balance) };
+            return { ...balance, memberName: member.name, lines: await listStatementLines(context, balance) };
         },
     }),
 

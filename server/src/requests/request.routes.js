@@ -12,7 +12,7 @@ import { REQUEST_FIELDS } from './requestStore.js';
 import { fileRequest } from './submission.js';
 import { REQUEST_TYPE_MODULES } from './types/index.js';
 import { loadVisibleRequest, presentRequest, reloadRequest } from './visibility.js';
-import { requireWithdrawable, withdrawRequest } from './withdrawal.js';
+import { findWithdrawalProblem, withdrawRequest } from './withdrawal.js';
 
 const NEWEST_FIRST = orderBySeq('requests');
 
@@ -90,7 +90,10 @@ export const requestRoutes = [
         orgLock: 'shared',
         handle: async context => {
             const request = await lockOwnRequest(context);
-            requireWithdrawable(request, context.caller.today);
+            const refusalCode = findWithdrawalProblem(request, context.caller.today);
+            if (refusalCode) {
+                throw new Refusal(refusalCode);
+            }
             await withdrawRequest(context, request);
             return reloadRequest(context, request.id);
         },

@@ -1,5 +1,5 @@
-import { buildColumnList, buildJsonObject, prepareQuery, selectMemberName } from '../database/sql.js';
 import { STEPS_SQL } from '../approvals/stepStore.js';
+import { buildColumnList, buildJsonObject, prepareQuery, selectMemberName } from '../database/sql.js';
 
 export const REQUEST_FIELDS = [
     'id',

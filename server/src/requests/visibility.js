@@ -1,6 +1,7 @@
 import { findActingIdentity } from '../approvals/eligibility.js';
 import { requireFound } from '../http/route.js';
 import { findRequest } from './requestStore.js';
+import { findWithdrawalProblem } from './withdrawal.js';
 
 const isApproverOfStep = (caller, step) => {
     if (step.skipReason === 'requester' || step.skipReason === 'target') {
@@ -26,9 +27,10 @@ export const loadVisibleRequest = async (context, id) => {
     return requireFound(request && canSeeRequest(context.caller, request) && request);
 };
 
-/** Adds `decidableStepId`: the id of the step that waits for the caller, or null. */
+/** Adds what the caller can do: `withdrawable`, and the `decidableStepId` that waits for them or null. */
 export const presentRequest = ({ caller }, request) => ({
     ...request,
+    withdrawable: request.memberId === caller.member.id && !findWithdrawalProblem(request, caller.today),
     decidableStepId:
         request.steps.find(step => step.waitingSince && findActingIdentity(caller, step))?.id ?? null,
 });

@@ -1,21 +1,19 @@
-import { Refusal } from '@rekan/rules/refusal';
 import { compact } from 'es-toolkit';
 import { listStepRecipientIds } from '../approvals/eligibility.js';
 import { closeRequest } from '../approvals/progress.js';
 import { findRequest } from './requestStore.js';
 import { REQUEST_TYPE_MODULES } from './types/index.js';
 
-export const requireWithdrawable = (request, today) => {
-    const { requireRevocable } = REQUEST_TYPE_MODULES[request.type];
-    if (request.status === 'withdrawn') {
-        throw new Refusal('request_withdrawn');
+/** Returns the refusal code that stops the owner from withdrawing `request` on the date `today`, or null. */
+export const findWithdrawalProblem = (request, today) => {
+    const { findRevocationProblem } = REQUEST_TYPE_MODULES[request.type];
+    if (request.status === 'draft' || request.status === 'pending') {
+        return null;
     }
-    if (request.status === 'rejected' || (request.status === 'approved' && !requireRevocable)) {
-        throw new Refusal('request_not_withdrawable');
+    if (request.status === 'approved' && findRevocationProblem) {
+        return findRevocationProblem(request, today);
     }
-    if (request.status === 'approved') {
-        requireRevocable(request, today);
-    }
+    return request.status === 'withdrawn' ? 'request_withdrawn' : 'request_not_withdrawable';
 };
 
 export const withdrawRequest = async (context, request) => {

@@ -20,7 +20,7 @@ import { travelType } from './travel.js';
  * - reserve: runs once it is pending.
  * - verifyApproval: checks it again before the final approval, and writes nothing.
  * - applyApproval: its effect, which runs once.
- * - requireRevocable(request, today): allows withdrawal after approval, unless it throws.
+ * - findRevocationProblem(request, today): null if it can be withdrawn after approval, else a refusal code.
  * - release: undoes `reserve` and `applyApproval` on rejection or withdrawal.
  * - loadInsights: what the caller needs to know to judge it.
  */

@@ -70,11 +70,8 @@ export const leaveType = {
 
     applyApproval: chargeLeaveDays,
 
-    requireRevocable({ payload }, today) {
-        if (payload.startDate <= today) {
-            throw new Refusal('leave_already_started');
-        }
-    },
+    findRevocationProblem: ({ payload }, today) =>
+        payload.startDate > today ? null : 'leave_already_started',
 
     release: releaseLeaveDays,
 
