@@ -41,9 +41,11 @@ module.exports = {
     root: true,
     extends: ['eslint:recommended', '@react-native'],
     ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/'],
+    plugins: ['simple-import-sort'],
     env: { es2022: true },
     rules: {
         curly: 'error',
+        'simple-import-sort/imports': ['error', { groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']] }],
         'no-restricted-syntax': [
             'error',
             {
@@ -74,6 +76,8 @@ module.exports = {
             files: directories.map(directory => `src/${directory}/**`),
             rules: forbidImports(['device', ...APP_LAYERS.slice(0, index).flat()]),
         })),
+        // Playwright's expect is not Jest's.
+        { files: ['test/journeys/**'], rules: { 'jest/valid-expect': 'off' } },
         {
             files: ['server/migrations/**'],
             rules: { 'no-restricted-imports': ['error', { patterns: ['*'] }] },

@@ -1,0 +1,10 @@
+import { Switch } from 'react-native-paper';
+import { PanelItem } from './PanelItem';
+
+export const ToggleItem = ({ title, detail, value, disabled, onChange }) => (
+    <PanelItem
+        title={title}
+        detail={detail}
+        trailing={<Switch aria-label={title} value={value} disabled={disabled} onValueChange={onChange} />}
+    />
+);

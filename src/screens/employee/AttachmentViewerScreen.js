@@ -1,0 +1,3 @@
+import { FilePreview } from '../../components/files/FilePreview';
+
+export const AttachmentViewerScreen = ({ route }) => <FilePreview file={route.params.file} />;

@@ -1,0 +1,5 @@
+import { ColleagueSearch } from '../../components/people/ColleagueSearch';
+
+export const DirectoryScreen = ({ navigation }) => (
+    <ColleagueSearch onSelect={({ id }) => navigation.navigate('Colleague', { id })} />
+);

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { createTaskQueue } from '../utils/taskQueue';
+import { STORAGE_VERSION } from './persistence';
+import { useSession } from './sessionStore';
+
+/** Returns storage for one value that belongs to one member on one server, and survives sign-out. */
+export const createMemberStorage = (name, emptyValue) => {
+    const useLoadedValues = create(() => ({}));
+    const enqueueTask = createTaskQueue();
+
+    const getKey = ({ serverUrl, memberId }) => `rekan.${name}:${serverUrl}:${memberId}`;
+
+    const loadValue = async key => {
+        if (!useLoadedValues.getState()[key]) {
+            const stored = await AsyncStorage.getItem(key);
+            useLoadedValues.setState({ [key]: stored ? JSON.parse(stored).state : emptyValue });
+        }
+        return useLoadedValues.getState()[key];
+    };
+
+    const read = session => enqueueTask(() => loadValue(getKey(session)));
+
+    /** Resolves once the result of `updateValue(currentValue)` is on disk. */
+    const update = (session, updateValue) =>
+        enqueueTask(async () => {
+            const key = getKey(session);
+            const state = updateValue(await loadValue(key));
+            await AsyncStorage.setItem(key, JSON.stringify({ state, version: STORAGE_VERSION }));
+            useLoadedValues.setState({ [key]: state });
+        });
+
+    /** Returns the signed-in member's value, or undefined until it has been read. */
+    const useValue = () => {
+        const session = useSession();
+        useEffect(() => {
+            if (session) {
+                read(session);
+            }
+        }, [session]);
+        return useLoadedValues(values => (session ? values[getKey(session)] : undefined));
+    };
+
+    return { read, update, useValue };
+};

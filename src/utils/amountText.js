@@ -1,0 +1,39 @@
+const SEPARATORS = { en: { group: ',', decimal: '.' }, id: { group: '.', decimal: ',' } };
+const MAX_INTEGER_DIGITS = 12;
+
+const keepDigits = text => text.replace(/\D/g, '');
+
+const isOneCharacterShorter = (shorter, longer) =>
+    [...longer].some((_character, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter);
+
+const findDecimalIndex = (text, previousText, decimal) => {
+    const isKeystroke =
+        isOneCharacterShorter(previousText, text) || isOneCharacterShorter(text, previousText);
+    if (!isKeystroke) {
+        // Pasted text may come from any locale, so a separator before the last one or two digits is the decimal.
+        return text.search(/[.,]\d{1,2}\s*$/);
+    }
+    // The keypad follows the phone's locale and may offer either separator, so a typed one is the decimal.
+    const isTypedSeparator = /[.,]$/.test(text) && !previousText.includes(decimal);
+    return isTypedSeparator ? text.length - 1 : text.indexOf(decimal);
+};
+
+/** Reads an edit of an amount field. Returns the grouped `text` to show, and its `value` or null. */
+export const readAmountText = (text, previousText, language) => {
+    const { group, decimal } = SEPARATORS[language];
+    const decimalIndex = findDecimalIndex(text, previousText, decimal);
+    const hasDecimal = decimalIndex >= 0;
+    const integerDigits = keepDigits(hasDecimal ? text.slice(0, decimalIndex) : text).slice(
+        0,
+        MAX_INTEGER_DIGITS,
+    );
+    if (!integerDigits && !hasDecimal) {
+        return { text: '', value: null };
+    }
+    const fractionDigits = hasDecimal ? keepDigits(text.slice(decimalIndex)).slice(0, 2) : '';
+    const groupedDigits = String(Number(integerDigits)).replace(/\B(?=(\d{3})+$)/g, group);
+    return {
+        text: hasDecimal ? groupedDigits + decimal + fractionDigits : groupedDigits,
+        value: Number(`0${integerDigits}.${fractionDigits}`),
+    };
+};
