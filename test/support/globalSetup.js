@@ -1,0 +1,5 @@
+import { buildPreview } from './browser.js';
+
+export default async function setUpJourneys() {
+    await buildPreview();
+}
