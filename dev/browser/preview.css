@@ -21,6 +21,7 @@
 
 :root {
     color-scheme: light dark;
+    text-rendering: geometricPrecision;
 }
 body {
     display: flex;

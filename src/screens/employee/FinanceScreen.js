@@ -26,7 +26,10 @@ const ListPreview = ({ query, screen, params, emptyText, renderItem }) => {
     return (
         <Panel
             title={t(`screens.${screen}`)}
-            link={{ label: t('common.seeAll'), onPress: () => navigation.navigate(screen, params) }}
+            link={{
+                label: t(`finance.seeAll.${screen}`),
+                onPress: () => navigation.navigate(screen, params),
+            }}
         >
             {items ? items.map(renderItem) : <QueryPlaceholder query={result} />}
             {items?.length === 0 && <PanelItem tone="muted" title={emptyText} />}
