@@ -3,7 +3,7 @@ import { getShift, listWorkingDays } from '@rekan/rules/schedule';
 import { MINUTE_MS } from '@rekan/rules/timeZones';
 import { DEMO_LOGINS } from './logins.js';
 
-const ARRIVAL_OFFSETS_MIN = [-12, -4, 3, -18, -7, 24, -9, 1, -15, 6, -2];
+const ARRIVAL_OFFSETS_MIN = [-12, 3, -18, -7, 24, -9, 1, -4];
 const DEPARTURE_OFFSETS_MIN = [4, 17, 9, 32, 2, 48, 11];
 
 const listTaps = async (person, personIndex, { firstDate, today }) => {

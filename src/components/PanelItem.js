@@ -4,15 +4,17 @@ import { useColors } from '../theme/useColors';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Initials } from './Initials';
+import { StatusChip } from './StatusChip';
 
 /**
- * A row: an `icon` or the initials of `personName`, a `title`, a second line `detail`, and a `value`, a
- * `trailing` element or a chevron. Further props go to the Pressable.
+ * A row: an `icon` or the initials of `personName`, a `title` with its `status`, a second line `detail`,
+ * and a `value`, a `trailing` element or a chevron. Further props go to the Pressable.
  */
 export const PanelItem = ({
     icon,
     personName,
     title,
+    status,
     detail,
     value,
     valueTone,
@@ -28,9 +30,12 @@ export const PanelItem = ({
             {icon ? <AppIcon name={icon} tone={tone} /> : null}
             {personName ? <Initials name={personName} /> : null}
             <View style={styles.texts}>
-                <AppText variant="strong" tone={tone}>
-                    {title}
-                </AppText>
+                <View style={styles.titleLine}>
+                    <AppText variant="strong" tone={tone} style={styles.title}>
+                        {title}
+                    </AppText>
+                    {status ? <StatusChip status={status} /> : null}
+                </View>
                 {detail ? (
                     <AppText variant="detail" tone="muted">
                         {detail}
@@ -44,7 +49,9 @@ export const PanelItem = ({
                 </AppText>
             )}
             {trailing}
-            {onPress && trailing === undefined && !tone ? <AppIcon name="chevron-right" size={18} /> : null}
+            {onPress && trailing === undefined && !tone && !status ? (
+                <AppIcon name="chevron-right" size={18} />
+            ) : null}
         </>
     );
     if (!onPress) {
@@ -72,5 +79,14 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.md,
     },
     texts: { flex: 1, gap: 2 },
+    titleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: SPACING.sm,
+        rowGap: 2,
+    },
+    title: { maxWidth: '100%' },
     value: { maxWidth: '55%' },
 });

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     headerTitle: { fontFamily: FONTS.semiBold, fontSize: 17 },
     headerRight: { paddingRight: SPACING.xs },
     label: { fontSize: LABEL_SIZE, marginHorizontal: -SPACING.sm },
-    iconAlone: { flex: 1 },
+    iconAlone: { marginTop: 10 },
     badge: { fontFamily: FONTS.semiBold, fontSize: LABEL_SIZE },
 });

@@ -16,7 +16,7 @@ export const TEXT_STYLES = {
     body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
     strong: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22 },
     value: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22, ...TABULAR },
-    label: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
-    detail: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 19 },
+    label: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18, letterSpacing: 0.15 },
+    detail: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 19, letterSpacing: 0.2 },
     caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 17 },
 };

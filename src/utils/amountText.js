@@ -15,7 +15,12 @@ const findDecimalIndex = (text, previousText, decimal) => {
     }
     // The keypad follows the phone's locale and may offer either separator, so a typed one is the decimal.
     const isTypedSeparator = /[.,]$/.test(text) && !previousText.includes(decimal);
-    return isTypedSeparator ? text.length - 1 : text.indexOf(decimal);
+    if (isTypedSeparator) {
+        return text.length - 1;
+    }
+    // A third digit shows that the user typed the separator to group thousands.
+    const isGrouping = text.startsWith(previousText) && /[.,]\d{3}$/.test(text);
+    return isGrouping ? -1 : text.indexOf(decimal);
 };
 
 /** Reads an edit of an amount field. Returns the grouped `text` to show, and its `value` or null. */

@@ -1,7 +1,6 @@
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../utils/text';
 import { PanelItem } from '../PanelItem';
-import { StatusChip } from '../StatusChip';
 
 export const RecordItem = ({ record, onPress }) => {
     const { t, formatDate, formatClockTimes } = useFormat();
@@ -16,7 +15,7 @@ export const RecordItem = ({ record, onPress }) => {
         <PanelItem
             title={formatDate(record.date, 'EEE, d MMM')}
             detail={detail}
-            trailing={<StatusChip status={record.status} />}
+            status={record.status}
             onPress={onPress}
         />
     );

@@ -3,7 +3,6 @@ import { useHome } from '../../hooks/useHome';
 import { Figures } from '../Figures';
 import { Panel } from '../Panel';
 import { PanelItem } from '../PanelItem';
-import { StatusChip } from '../StatusChip';
 
 export const TodayPanel = ({ clockState: { shift, record }, ...panelProps }) => {
     const { t, formatTime } = useFormat();
@@ -15,7 +14,7 @@ export const TodayPanel = ({ clockState: { shift, record }, ...panelProps }) => 
                 icon="clock-outline"
                 title={`${schedule.workStart}–${schedule.workEnd}`}
                 detail={schedule.name}
-                trailing={<StatusChip status={status} />}
+                status={status}
             />
             <Figures
                 figures={[

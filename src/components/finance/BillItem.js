@@ -1,13 +1,12 @@
 import { useFormat } from '../../hooks/useFormat';
 import { LinkItem } from '../LinkItem';
-import { StatusChip } from '../StatusChip';
 
 export const BillItem = ({ bill }) => (
     <LinkItem
         icon="invoice-text-outline"
         title={bill.vendor}
         detail={useFormat().formatMoney(bill.amount, bill.currency)}
-        trailing={<StatusChip status={bill.status} />}
+        status={bill.status}
         screen="BillDetail"
         params={{ id: bill.id }}
     />

@@ -2,7 +2,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { LinkItem } from '../LinkItem';
-import { StatusChip } from '../StatusChip';
 
 /** Returns null for a deduction, which has no status. */
 export const getRecordStatus = ({ kind, balance }) => {
@@ -24,7 +23,7 @@ export const FinancialRecordItem = ({ record, showsMember }) => {
         <LinkItem
             title={showsMember ? record.memberName : kindName}
             detail={joinDetails(showsMember && kindName, formatDate(record.date))}
-            trailing={status ? <StatusChip status={status} /> : undefined}
+            status={status}
             screen="FinancialRecordDetail"
             params={{ id: record.id }}
         >

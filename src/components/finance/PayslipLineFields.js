@@ -1,15 +1,18 @@
 import { sumPayslipLines } from '@rekan/rules/finance';
 import { MAX_PAYSLIP_LINES } from '@rekan/rules/schemas/finance';
-import { useWatch } from 'react-hook-form';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
+import { FieldError } from '../form/FieldFrame';
 import { FieldRow } from '../form/FieldRow';
 import { FormInput } from '../form/FormInput';
-import { FormItemList } from '../form/FormItemList';
 import { FormAmount } from '../form/FormNumber';
-import { FormSelect, toTextOptions } from '../form/FormSelect';
 import { FormToggle } from '../form/FormToggle';
+import { IconAction } from '../IconAction';
+import { Panel } from '../Panel';
+import { PanelItem } from '../PanelItem';
 
 export const EMPTY_LINE = { label: '', kind: 'earning', amount: null };
 
@@ -35,45 +38,67 @@ const NegativeNetConfirmation = () => {
     ) : null;
 };
 
+const LineFields = ({ index, currency, onRemove }) => {
+    const { t } = useFormat();
+    return (
+        <View style={styles.line}>
+            <View style={styles.fields}>
+                <FieldRow>
+                    <FormInput name={`lines.${index}.label`} label={t('common.description')} />
+                    <FormAmount
+                        name={`lines.${index}.amount`}
+                        label={t('finance.amount')}
+                        currency={currency}
+                    />
+                </FieldRow>
+            </View>
+            <IconAction icon="close" tone="muted" label={t('payslips.removeLine')} onPress={onRemove} />
+        </View>
+    );
+};
+
 export const PayslipLineFields = ({ currency }) => {
     const { t } = useFormat();
-    const kindOptions = toTextOptions(['earning', 'deduction'], t, 'payslips.lineKinds');
-    const getTitle = (number, line) =>
-        line.advanceId ? t('payslips.advanceInstalment') : t('payslips.lineNumber', { number });
+    const { fields: lines, append, remove } = useFieldArray({ name: 'lines' });
+    const error = useFormState({ name: 'lines' }).errors.lines;
     return (
         <>
-            <FormItemList
-                name="lines"
-                newItem={EMPTY_LINE}
-                maxCount={MAX_PAYSLIP_LINES}
-                addLabel={t('payslips.addLine')}
-                getTitle={getTitle}
-            >
-                {(path, line) => (
-                    <>
-                        <FormInput name={`${path}.label`} label={t('common.description')} />
-                        <FieldRow>
-                            {!line.advanceId && (
-                                <FormSelect
-                                    name={`${path}.kind`}
-                                    label={t('common.type')}
-                                    options={kindOptions}
+            {['earning', 'deduction'].map(kind => (
+                <Panel key={kind} title={t(`payslips.${kind}s`)}>
+                    {lines.map(
+                        (line, index) =>
+                            line.kind === kind && (
+                                <LineFields
+                                    key={line.id}
+                                    index={index}
+                                    currency={currency}
+                                    onRemove={() => remove(index)}
                                 />
-                            )}
-                            <FormAmount
-                                name={`${path}.amount`}
-                                label={t('finance.amount')}
-                                currency={currency}
-                            />
-                        </FieldRow>
-                    </>
-                )}
-            </FormItemList>
+                            ),
+                    )}
+                    {lines.length < MAX_PAYSLIP_LINES && (
+                        <PanelItem
+                            icon="plus"
+                            tone="accent"
+                            title={t(`payslips.addLine.${kind}`)}
+                            onPress={() => append({ ...EMPTY_LINE, kind })}
+                        />
+                    )}
+                </Panel>
+            ))}
+            <FieldError error={error?.root ?? error} />
             <NegativeNetConfirmation />
         </>
     );
 };
 
 const styles = StyleSheet.create({
+    line: {
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        paddingLeft: SPACING.lg,
+        paddingVertical: SPACING.md,
+    },
+    fields: { flex: 1 },
     net: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

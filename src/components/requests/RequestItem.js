@@ -2,7 +2,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { joinDetails } from '../../utils/text';
 import { PanelItem } from '../PanelItem';
-import { StatusChip } from '../StatusChip';
 import { getRequestTitle, REQUEST_TYPE_VIEWS } from './types';
 
 /** A request in a list. One that has a `memberName` leads with that person. Further props go to the PanelItem. */
@@ -21,5 +20,5 @@ export const RequestItem = ({ request, ...itemProps }) => {
           }
         : { icon, title, detail: joinDetails(...summary) };
     const status = request.overdue ? 'overdue' : request.status;
-    return <PanelItem {...texts} trailing={status && <StatusChip status={status} />} {...itemProps} />;
+    return <PanelItem {...texts} status={status} {...itemProps} />;
 };

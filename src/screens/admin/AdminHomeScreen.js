@@ -51,7 +51,9 @@ export const AdminHomeScreen = ({ navigation }) => {
                     screen="FinancialRecordList"
                     params={{ everyone: true }}
                 />
+                <LinkItem icon="cash-plus" screen="FinancialEntryForm" />
                 <LinkItem icon="invoice-text-outline" screen="BillList" />
+                <LinkItem icon="invoice-text-plus-outline" screen="BillForm" />
             </Panel>
             <Panel title={t('admin.companyRules')}>
                 <LinkItem icon="office-building-outline" screen="OrgSettings" />

@@ -1,7 +1,6 @@
 import { LinkItem } from '../../components/LinkItem';
 import { ListPage } from '../../components/ListPage';
 import { REQUEST_TYPE_VIEWS } from '../../components/requests/types';
-import { StatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/usePagedList';
 import { queryChains } from '../../services/approval.service';
@@ -14,7 +13,7 @@ export const ChainListScreen = () => {
             icon={REQUEST_TYPE_VIEWS[chain.type].icon}
             title={format.t(`requests.types.${chain.type}`)}
             detail={describeChain(chain.steps, format)}
-            trailing={chain.enabled ? undefined : <StatusChip status="off" />}
+            status={!chain.enabled && 'off'}
             screen="ChainForm"
             params={{ chain }}
         />

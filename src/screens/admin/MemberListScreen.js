@@ -9,7 +9,6 @@ import { LinkItem } from '../../components/LinkItem';
 import { ListPage } from '../../components/ListPage';
 import { Panel } from '../../components/Panel';
 import { SearchBox } from '../../components/SearchBox';
-import { StatusChip } from '../../components/StatusChip';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useServerData } from '../../hooks/useServerData';
 import { queryAdminOverview } from '../../services/organization.service';
@@ -24,7 +23,7 @@ const renderMember = member => {
             personName={member.name}
             title={member.name}
             detail={joinDetails(member.position, member.department) || member.email}
-            trailing={status ? <StatusChip status={status} /> : undefined}
+            status={status}
             screen="MemberDetail"
             params={{ id: member.id }}
         />

@@ -9,7 +9,6 @@ import { BottomDialog } from '../../components/BottomDialog';
 import { ChipButton, ChipRow } from '../../components/ChipButton';
 import { ListPage } from '../../components/ListPage';
 import { RequestItem } from '../../components/requests/RequestItem';
-import { StatusChip } from '../../components/StatusChip';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -35,11 +34,7 @@ const BulkResultDialog = ({ results, onClose }) => {
             onClose={onClose}
         >
             {results.map(({ step, approved, error }) => (
-                <RequestItem
-                    key={step.id}
-                    request={step}
-                    trailing={approved && <StatusChip status="approved" />}
-                >
+                <RequestItem key={step.id} request={step} status={approved && 'approved'}>
                     {error && (
                         <AppText variant="detail" tone="danger">
                             {error.message}

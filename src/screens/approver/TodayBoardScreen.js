@@ -6,7 +6,6 @@ import { FilterChip } from '../../components/FilterChip';
 import { LinkItem } from '../../components/LinkItem';
 import { ListPage } from '../../components/ListPage';
 import { Panel } from '../../components/Panel';
-import { StatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/usePagedList';
 import { queryTodayBoard } from '../../services/attendanceRecord.service';
@@ -22,7 +21,7 @@ export const TodayBoardScreen = () => {
             personName={person.name}
             title={person.name}
             detail={joinDetails(formatClockTimes(person), person.position)}
-            trailing={<StatusChip status={person.status} />}
+            status={person.status}
             screen="AttendanceMonth"
             params={{ member: { id: person.id, name: person.name }, date: person.date }}
         />

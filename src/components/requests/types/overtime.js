@@ -12,6 +12,9 @@ import { FormInput } from '../../form/FormInput';
 
 const WeekTotal = ({ weekMinutes }) => {
     const { t, formatDuration } = useFormat();
+    if (weekMinutes === 0) {
+        return null;
+    }
     return (
         <>
             <FactPanel facts={[[t('requests.overtime.weekTotal'), formatDuration(weekMinutes)]]} />
