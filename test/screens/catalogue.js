@@ -31,9 +31,9 @@ const EMPLOYEE_ROUTES = [
     ...['leave', 'overtime', 'travel', 'advance', 'reimbursement', 'attendance_fix', 'remote_work'].map(
         getFormRoute,
     ),
-    ['RequestDetail', 'Requests', /(Pending|Menunggu)$/],
-    ['RequestDetail/draft', 'Requests', /Draft?$/],
-    ['RequestDetail/rejected', 'Requests', /(Rejected|Ditolak)$/],
+    ['RequestDetail', 'Requests', /Pending|Menunggu/],
+    ['RequestDetail/draft', 'Requests', /Draf/],
+    ['RequestDetail/rejected', 'Requests', /Rejected|Ditolak/],
     ['RequestDetail/reimbursement', 'Requests', /^Reimbursement/],
     ['AttachmentViewer', 'Requests', /^Reimbursement/, /^Kuitansi/],
     ['PayslipDetail', 'Finance', MONTH_PATTERN],

@@ -51,6 +51,9 @@ export class Phone {
         this.page = page;
         this.context = page.context();
         this.uncaughtErrors = [];
+        this.streamReady = new Promise(resolve =>
+            page.on('websocket', socket => socket.once('framereceived', resolve)),
+        );
         page.on('pageerror', error => this.uncaughtErrors.push(error));
     }
 
@@ -140,6 +143,20 @@ export class Phone {
     async receiveSharedFile(name) {
         const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(name)]);
         return download;
+    }
+
+    async signIn(email, password) {
+        await this.fillFields({ 'E-mail address': email, Password: password });
+        await this.tap('Sign in');
+    }
+
+    async signOut() {
+        await this.openTab('More', 'Settings', 'Sign out');
+        await this.confirm('Sign out');
+    }
+
+    readStorage() {
+        return this.page.evaluate(() => JSON.stringify(localStorage));
     }
 
     setDistanceFromOffice(distanceM) {
