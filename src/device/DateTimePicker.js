@@ -1,6 +1,7 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getLocale } from '@rekan/rules/language';
 import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,12 @@ const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // Today may have a daylight-saving gap, in which a time could not be picked.
 const TIME_REFERENCE_DATE = '2024-01-10';
 
-const parseValue = (value, mode) => parseISO(mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`);
+// A draft saved through the API may hold any text as `value`.
+const parseValue = (value, mode) => {
+    const date = parseISO(mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`);
+    return isValid(date) ? date : new Date();
+};
+
 const formatValue = (date, mode) => format(date, VALUE_PATTERNS[mode]);
 
 // The library's component would reset the open dialog on each render, so this uses its imperative API.
