@@ -75,7 +75,7 @@ describe('on iOS', () => {
 
     const openSheet = async props => {
         await renderAsync(
-            <PaperProvider settings={{ icon: props => <AppIcon {...props} /> }}>
+            <PaperProvider settings={{ icon: ({ name }) => <AppIcon name={name} /> }}>
                 <NavigationContainer>
                     <Stack.Navigator>
                         <Stack.Screen name="Form">{() => <IosDateTimePicker {...props} />}</Stack.Screen>
