@@ -1,10 +1,12 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppIcon } from './components/AppIcon';
+import { RenderFailure } from './components/RenderFailure';
 import { ToastHost } from './components/ToastHost';
 import { RootStack } from './navigation/RootStack';
 import { PERSIST_OPTIONS, queryClient } from './services/queryClient';
@@ -32,7 +34,9 @@ export const createApp = device => {
                             <StatusBar barStyle={theme.paper.dark ? 'light-content' : 'dark-content'} />
                             {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms pad. */}
                             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                                {isInitialized && <RootStack />}
+                                <ErrorBoundary FallbackComponent={RenderFailure}>
+                                    {isInitialized && <RootStack />}
+                                </ErrorBoundary>
                             </KeyboardAvoidingView>
                             <ToastHost />
                         </PersistQueryClientProvider>

@@ -38,7 +38,8 @@ export const toWallClock = (instant, timeZone) => {
     const [month, day, year, hours, minutes, seconds] = getFormatter(timeZone)
         .format(new Date(instant))
         .match(/\d+/g);
-    return { date: `${year}-${month}-${day}`, time: `${hours}:${minutes}`, seconds };
+    // Hermes on Android prints the hour after midnight as 24, despite hourCycle "h23".
+    return { date: `${year}-${month}-${day}`, time: `${hours === '24' ? '00' : hours}:${minutes}`, seconds };
 };
 
 export const getDateInZone = (instant, timeZone) => toWallClock(instant, timeZone).date;

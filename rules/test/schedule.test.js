@@ -81,3 +81,15 @@ test('working days leave out rest days and holidays', () => {
 test('adding working days skips rest days and holidays', () => {
     assert.equal(addWorkingDays(SCHEDULE, '2027-01-01', 2), '2027-01-06');
 });
+
+test('an engine that prints midnight as hour 24 gives the same wall time', t => {
+    const { DateTimeFormat } = Intl;
+    t.mock.method(Intl, 'DateTimeFormat', function createH24Format(locale, options) {
+        return new DateTimeFormat(locale, { ...options, hourCycle: 'h24' });
+    });
+    assert.deepEqual(toWallClock('2027-01-11T15:30:00Z', 'Asia/Jayapura'), {
+        date: '2027-01-12',
+        time: '00:30',
+        seconds: '00',
+    });
+});

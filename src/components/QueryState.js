@@ -13,7 +13,7 @@ export const Spinner = () => {
     return (
         <ActivityIndicator
             color={useColors().accent}
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             style={styles.spinner}
         />
     );

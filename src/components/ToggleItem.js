@@ -5,6 +5,8 @@ export const ToggleItem = ({ title, detail, value, disabled, onChange }) => (
     <PanelItem
         title={title}
         detail={detail}
-        trailing={<Switch aria-label={title} value={value} disabled={disabled} onValueChange={onChange} />}
+        trailing={
+            <Switch accessibilityLabel={title} value={value} disabled={disabled} onValueChange={onChange} />
+        }
     />
 );

@@ -3,7 +3,7 @@ import { createParseOptions } from '@rekan/rules/validation';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { refreshServerData } from '../services/queryClient';
 import { showToast } from '../services/toast.service';
 import { describeError } from '../utils/errors';
@@ -25,7 +25,7 @@ const showFieldErrors = (form, error) => {
  * runs another action in place of `submit`, without validation.
  */
 export const useServerForm = ({ schema, defaultValues, submit, successText, onSuccess }) => {
-    const { i18n } = useTranslation();
+    const { t, i18n } = useTranslation();
     const methods = useForm({
         defaultValues,
         resolver: zodResolver(schema, createParseOptions(i18n.language)),
@@ -53,6 +53,7 @@ export const useServerForm = ({ schema, defaultValues, submit, successText, onSu
             setCompletion({ result: await action() });
         } catch (error) {
             setFailure(showFieldErrors(methods, error));
+            AccessibilityInfo.announceForAccessibility(describeError(error));
         } finally {
             isRunning.current = false;
             refreshServerData();
@@ -67,9 +68,11 @@ export const useServerForm = ({ schema, defaultValues, submit, successText, onSu
         return result;
     };
 
+    const announceInvalid = () => AccessibilityInfo.announceForAccessibility(t('common.checkFields'));
+
     return {
         methods,
-        submit: () => methods.handleSubmit(values => complete(() => submitValues(values)))(),
+        submit: () => methods.handleSubmit(values => complete(() => submitValues(values)), announceInvalid)(),
         complete,
         failure,
         isCompleted: Boolean(completion),

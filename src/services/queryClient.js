@@ -35,4 +35,8 @@ export const PERSIST_OPTIONS = {
 export const getHomeKey = session => [HOME_PATH, session?.memberId];
 
 /** Marks all server data stale. The visible screen refetches now, and any other when it is shown. */
-export const refreshServerData = () => queryClient.invalidateQueries();
+export const refreshServerData = async () => {
+    // A first load in flight may have read the old data, and invalidation alone does not restart it.
+    await queryClient.cancelQueries({ predicate: query => !query.isStatic() });
+    await queryClient.invalidateQueries();
+};

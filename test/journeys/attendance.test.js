@@ -65,7 +65,7 @@ test('a forgotten clock-out is fixed from the day itself', async ({
 
     await (await openPhone(manager)).openTab('Approvals', 'Eka Lestari', /^Approve$/);
     await phone.goBack();
-    await expect(phone.getText('08:30–17:20 · Corrected')).toBeVisible();
+    await expect(phone.getText('08:30–17:20 · Synced late · Corrected')).toBeVisible();
 });
 
 test('HR corrects a day from the Today board', async ({ company: { hr, employee }, openPhone }) => {

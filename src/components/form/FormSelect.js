@@ -69,7 +69,7 @@ export const FormSelect = ({ name, label, hint, options, emptyLabel, onPick }) =
                     key={option.value}
                     value={option.value}
                     label={option.label}
-                    fontFamily={FONTS.regular}
+                    style={{ ...styles.item, color: colors.text }}
                 />
             ))}
         </Picker>
@@ -95,6 +95,7 @@ export const FormSelect = ({ name, label, hint, options, emptyLabel, onPick }) =
 };
 
 const styles = StyleSheet.create({
+    item: { fontFamily: FONTS.regular, fontSize: 15 },
     picker: {
         flex: 1,
         minWidth: 0,

@@ -21,6 +21,7 @@ export const TextControl = ({ label, optional, hint, error, prefix, trailing, ..
                 <TextInput
                     aria-label={label}
                     placeholderTextColor={colors.muted}
+                    scrollEnabled={!inputProps.multiline}
                     onFocus={() => setFocused(true)}
                     onBlur={() => setFocused(false)}
                     style={[
