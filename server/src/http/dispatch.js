@@ -28,12 +28,24 @@ const runCallerTransaction = (context, route, request, work) => {
     });
 };
 
+/** Waits for the whole body. Resolves to {upload} for an upload route, else to {bodyRefusal}. */
+const receiveBody = async (services, route, request, response) => {
+    if (route.upload) {
+        const caller = await authorize({ db: services.db, now: services.clock.now() }, route, request);
+        return { upload: await receiveUpload({ services, caller }, route.upload, request, response) };
+    }
+    return { bodyRefusal: route.method === 'GET' ? null : await readJsonBody(request, response) };
+};
+
 const runRoute = async (services, route, request, response) => {
+    // A client can delay its body for minutes, so the caller's rights are those at the body's end.
+    const { upload, bodyRefusal } = await receiveBody(services, route, request, response);
     const context = {
         services,
         db: services.db,
         now: services.clock.now(),
         language: getLanguage(request),
+        upload,
     };
     if (route.access === 'public') {
         context.address = request.ip;
@@ -42,10 +54,8 @@ const runRoute = async (services, route, request, response) => {
         context.orgId = context.caller.org.id;
         context.runTransaction = work => runCallerTransaction(context, route, request, work);
     }
-    if (route.upload) {
-        context.upload = await receiveUpload(context, route.upload, request, response);
-    } else if (route.method !== 'GET') {
-        await readJsonBody(request, response);
+    if (bodyRefusal) {
+        throw bodyRefusal;
     }
     Object.assign(context, parseRouteInput(route.input, request, context.language));
     context.prepared = await route.prepare?.(context);
