@@ -47,6 +47,7 @@ const createRateLimit = (db, name, { points, duration, refusalCode = 'too_many_a
                 throw new Refusal(refusalCode);
             }
         },
+        refund: (subject, amount) => limiter.reward(toKey(subject), amount),
         reset: subject => limiter.delete(toKey(subject)),
     };
 };
