@@ -8,9 +8,9 @@ import { prepareQuery } from '../database/sql.js';
 const CHUNK_BYTES = 512 * 1024;
 const UNATTACHED_LIFETIME_MS = DAY_MS;
 
+const IS_DOCUMENT = 'exists (select from documents where file_id = files.id)';
 const IS_UNATTACHED = `
-    not exists (select from request_attachments where file_id = files.id)
-    and not exists (select from documents where file_id = files.id)`;
+    not exists (select from request_attachments where file_id = files.id) and not ${IS_DOCUMENT}`;
 
 const insertChunk = prepareQuery(
     'insert into file_chunks (file_id, index, bytes) values (:fileId, :index, :bytes)',
@@ -45,11 +45,13 @@ export async function* readFileChunks(db, { id: fileId, sizeBytes }) {
 }
 
 /** Refuses the input `field` unless the actor uploaded all of `fileIds`, and keeps the sweep off them. */
-export const lockOwnFiles = async ({ db, actorId }, fileIds, field) => {
+export const lockOwnFiles = async ({ db, actorId, caller }, fileIds, field) => {
     const wellFormedIds = fileIds.filter(id => idField.safeParse(id).success);
     const files = await db('files')
         .where({ uploaderId: actorId })
         .whereIn('id', wellFormedIds)
+        // Attaching a document's file would show it to an uploader who is no longer an HR admin.
+        .whereRaw(`(? or not ${IS_DOCUMENT})`, [caller.isHrAdmin])
         .forKeyShare()
         .select('id');
     if (files.length < fileIds.length) {

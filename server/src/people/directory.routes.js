@@ -1,4 +1,5 @@
 import { getMonth, getMonthRange } from '@rekan/rules/dates';
+import { Refusal } from '@rekan/rules/refusal';
 import { idParams, monthField, pageQuery } from '@rekan/rules/schemas/fields';
 import { APPROVING_ROLES, colleagueQuery } from '@rekan/rules/schemas/people';
 import { pick } from 'es-toolkit';
@@ -20,7 +21,11 @@ export const directoryRoutes = [
         access: 'member',
         input: { query: colleagueQuery },
         handle: context => {
-            const { query } = context;
+            const { caller, query } = context;
+            // This filter reveals roles, which the directory does not show.
+            if (query.canApprove && !caller.isHrAdmin) {
+                throw new Refusal('forbidden');
+            }
             const colleagues = selectColleagues(context)
                 .select('sortName')
                 .where(pick(query, ['managerId']));

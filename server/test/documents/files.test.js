@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { MAX_FILE_BYTES } from '@rekan/rules/limits';
 import sharp from 'sharp';
-import { buildLeave, createCompany, PDF_BYTES, setUpServer } from '../setup.js';
+import { addMember, buildLeave, createCompany, PDF_BYTES, setUpServer } from '../setup.js';
 
 const server = await setUpServer();
 
@@ -56,6 +56,15 @@ test('only its uploader can attach a file', async () => {
     await assert.rejects(submitSickLeave(employee, await manager.uploadFile(PDF_BYTES, 'note.pdf')), {
         code: 'unknown_file',
     });
+});
+
+test("a former HR admin cannot regain a document's file by attaching it", async () => {
+    const formerHr = await addMember(hr, 'Dedi Kurnia', { role: 'hr_admin' });
+    const file = await formerHr.uploadFile(PDF_BYTES, 'contract.pdf');
+    const document = { category: 'Contracts', title: 'Contract', fileId: file.id, visibleTo: employee.id };
+    await formerHr.post('/admin/documents', document);
+    await hr.patch(`/admin/members/${formerHr.id}`, { role: 'employee' });
+    await assert.rejects(submitSickLeave(formerHr, file), { code: 'unknown_file' });
 });
 
 test('an approver can download an attachment once its request is submitted', async () => {

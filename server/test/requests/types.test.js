@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { ADVANCE, createCompany, OVERTIME, setUpServer, TRAVEL } from '../setup.js';
+import { ADVANCE, createCompany, OVERTIME, setUpServer, TRAVEL, TWO_STEP_CHAIN } from '../setup.js';
 
 const server = await setUpServer();
 
-let manager, employee;
+let hr, manager, employee;
 
 beforeEach(async () => {
-    ({ manager, employee } = await createCompany(server));
+    ({ hr, manager, employee } = await createCompany(server));
 });
 
 const submitOvertime = fields => employee.submitRequest('overtime', { ...OVERTIME, ...fields });
@@ -61,6 +61,12 @@ test('an approver sees what the requester owes only while deciding', async () =>
     const { id } = await employee.submitRequest('advance', ADVANCE);
     assert.equal((await manager.get(`/requests/${id}`)).insights.owed[0].balance, 2_000_000);
     assert.deepEqual((await manager.get(`/requests/${decidedRequest.id}`)).insights, {});
+});
+
+test('an approver who has decided no longer sees what the requester owes', async () => {
+    await hr.put('/admin/chains/advance', TWO_STEP_CHAIN);
+    const { id } = await manager.decideRequest(await employee.submitRequest('advance', ADVANCE));
+    assert.deepEqual((await manager.get(`/requests/${id}`)).insights, {});
 });
 
 for (const [field, value] of [

@@ -1,5 +1,12 @@
 import { advancePayloadSchema } from '@rekan/rules/schemas/payloads';
+import { findActingIdentity } from '../../approvals/eligibility.js';
 import { createRecordForRequest, sumOpenBalances } from '../../finance/records.js';
+
+// Financial records are closed to approvers, so one sees the total only until they have decided.
+const canSeeOwedTotal = (caller, { memberId, steps }) =>
+    caller.isHrAdmin ||
+    caller.member.id === memberId ||
+    steps.some(step => step.decision === 'pending' && findActingIdentity(caller, step));
 
 export const advanceType = {
     payloadSchema: advancePayloadSchema,
@@ -15,7 +22,10 @@ export const advanceType = {
         });
     },
 
-    // An approver sees what the requester owes only while there is a decision to make.
-    loadInsights: async (context, { status, memberId }) =>
-        status === 'pending' ? { owed: await sumOpenBalances(context, { memberId, kind: 'advance' }) } : {},
+    async loadInsights(context, request) {
+        if (request.status !== 'pending' || !canSeeOwedTotal(context.caller, request)) {
+            return {};
+        }
+        return { owed: await sumOpenBalances(context, { memberId: request.memberId, kind: 'advance' }) };
+    },
 };
