@@ -1,11 +1,15 @@
-import { stat, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { PDF_MIME } from '@rekan/rules/files';
-import { FILE_MIME_TYPES, MAX_FILE_BYTES } from '@rekan/rules/limits';
+import { FILE_MIME_TYPES } from '@rekan/rules/limits';
 import { Refusal } from '@rekan/rules/refusal';
 import { Mutex, once } from 'es-toolkit';
+import { iterateCleanJpegParts } from './jpegMetadata.js';
+import { iterateCleanPngParts } from './pngMetadata.js';
 
 const MAX_MEGAPIXELS = 120;
-const JPEG_QUALITY = 85;
+const CLEAN_PART_ITERATORS = { 'image/jpeg': iterateCleanJpegParts, 'image/png': iterateCleanPngParts };
+// An upper bound for the segment or chunk that holds the orientation.
+const MAX_ADDED_BYTES = 64;
 
 // Loaded on first use, because they add to the start-up time and memory of every process.
 const loadFileType = once(() => import('file-type'));
@@ -15,33 +19,43 @@ const loadSharp = once(async () => {
     return sharp;
 });
 
-// One picture is decoded at a time, which bounds memory however many uploads arrive together.
-const decodingMutex = new Mutex();
+// One picture is read at a time, which bounds memory however many uploads arrive together.
+const rewritingMutex = new Mutex();
 
+/** Returns EXIF data that holds nothing but `orientation`. */
+const buildOrientationExif = orientation => {
+    const tiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
+    const entryCount = [0, 1];
+    const orientationEntry = [0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0];
+    const nextDirectoryOffset = [0, 0, 0, 0];
+    return Buffer.from([...tiffHeader, ...entryCount, ...orientationEntry, ...nextDirectoryOffset]);
+};
+
+// Phones also put positions in vendor segments and trailers, so only the parts known to be needed are kept.
+// They are copied, because re-encoding loses quality and takes up to 6 bytes of memory for each pixel.
 const rewriteWithoutMetadata = async (path, mime) => {
     const sharp = await loadSharp();
     const image = sharp(path, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' });
-    const { exif, xmp, iptc, comments, orientation } = await image.metadata();
-    if (!exif && !xmp && !iptc && !comments) {
-        return;
+    const { orientation } = await image.metadata();
+    const exif = orientation > 1 ? buildOrientationExif(orientation) : null;
+
+    const bytes = await readFile(path);
+    const output = Buffer.alloc(bytes.length + MAX_ADDED_BYTES);
+    let outputLength = 0;
+    for (const part of CLEAN_PART_ITERATORS[mime](bytes, exif)) {
+        outputLength += part.copy(output, outputLength);
     }
-    // withExif replaces all EXIF data, and the encoder adds the orientation to it.
-    const cleanImage = orientation > 1 ? image.withExif({}) : image;
-    const encoder =
-        mime === 'image/png'
-            ? cleanImage.png()
-            : cleanImage.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false });
-    await writeFile(path, await encoder.toBuffer());
+    await writeFile(path, output.subarray(0, outputLength));
 };
 
 const removePhotoMetadata = async (path, mime) => {
-    await decodingMutex.acquire();
+    await rewritingMutex.acquire();
     try {
         await rewriteWithoutMetadata(path, mime);
     } catch {
         throw new Refusal('image_unreadable', { field: 'file', params: { megapixels: MAX_MEGAPIXELS } });
     } finally {
-        decodingMutex.release();
+        rewritingMutex.release();
     }
 };
 
@@ -56,11 +70,5 @@ export const sanitizeUpload = async path => {
         await removePhotoMetadata(path, mime);
     }
     const { size: sizeBytes } = await stat(path);
-    if (sizeBytes > MAX_FILE_BYTES) {
-        throw new Refusal('file_too_large', {
-            field: 'file',
-            params: { megabytes: MAX_FILE_BYTES / 2 ** 20 },
-        });
-    }
     return { mime, sizeBytes };
 };
