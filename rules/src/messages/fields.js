@@ -99,6 +99,11 @@ export const FIELD_REFUSALS = {
         en: 'Choose a period of at most one year.',
         id: 'Pilih periode paling lama satu tahun.',
     },
+    draft_too_large: {
+        status: 422,
+        en: 'This draft is too large to save.',
+        id: 'Draf ini terlalu besar untuk disimpan.',
+    },
     total_too_big: {
         status: 422,
         en: 'The total is too large.',

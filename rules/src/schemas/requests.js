@@ -25,14 +25,15 @@ export const saveRequestSchema = z.object({
     draft: z.boolean().default(false),
 });
 
+const MAX_DRAFT_LENGTH = 50_000;
+
 const draftKey = createTextField(64);
 const draftValue = z.union([optionalNoteField, z.number(), z.boolean(), z.null()]);
 
 /** A draft may be incomplete, so only its shape and size are checked. */
-export const draftPayloadSchema = z.record(
-    draftKey,
-    z.union([draftValue, z.array(z.record(draftKey, draftValue)).max(50)]),
-);
+export const draftPayloadSchema = z
+    .record(draftKey, z.union([draftValue, z.array(z.record(draftKey, draftValue)).max(50)]))
+    .refine(payload => JSON.stringify(payload).length <= MAX_DRAFT_LENGTH, refuseWith('draft_too_large'));
 
 export const requestQuery = pageQuery.extend({
     type: requestTypeField.optional(),

@@ -11,7 +11,7 @@ const getUnknownAccountHash = once(() => argon2.hash(generateToken()));
 /** Returns the Argon2id hash of `password`, or throws a Refusal for `field` if it is a common one. */
 export const hashNewPassword = async (password, field = 'password') => {
     const { dictionary } = await import('@zxcvbn-ts/language-common');
-    if (dictionary['passwords-common'].includes(password.toLowerCase())) {
+    if (dictionary['passwords-common'].includes(normalizePassword(password).toLowerCase())) {
         throw new Refusal('common_password', { field });
     }
     return argon2.hash(normalizePassword(password));
