@@ -7,6 +7,10 @@ import { runTransaction } from '../database/transaction.js';
 import { insertDefaultLeaveTypes } from '../leave/leaveTypes.js';
 import { listBundledHolidays } from './bundledHolidays.js';
 
+// Time zone names ignore case.
+const isIndonesianTimeZone = timeZone =>
+    INDONESIAN_TIME_ZONES.some(name => name.toLowerCase() === timeZone.toLowerCase());
+
 export const canCreateOrg = async (db, settings) =>
     settings.allowNewOrgs || !(await db('organizations').first('id'));
 
@@ -43,7 +47,7 @@ export const createOrg = (services, { orgFields, admin, passwordHash, language, 
             createdOn: today,
         });
         await insertDefaultLeaveTypes(context, getYear(today));
-        if (INDONESIAN_TIME_ZONES.includes(orgFields.timeZone)) {
+        if (isIndonesianTimeZone(orgFields.timeZone)) {
             const nationalHolidays = listBundledHolidays().filter(({ kind }) => kind === 'national');
             await db('holidays').insert(nationalHolidays.map(holiday => ({ ...holiday, orgId })));
         }

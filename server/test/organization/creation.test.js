@@ -42,6 +42,11 @@ test('only an organization in an Indonesian time zone gets the national holidays
     assert.equal(await countHolidays('Europe/Berlin'), 0);
 });
 
+test('an Indonesian time zone in lower case also gets the national holidays', async () => {
+    const hr = await createOrg(server, { timeZone: 'asia/jakarta' });
+    assert.notDeepEqual(await hr.listItems('/holidays'), []);
+});
+
 test('a radius needs an office position', async () => {
     const hr = await createOrg(server);
     await assert.rejects(hr.patch('/admin/org', { radiusM: 100 }), error => 'officeLat' in error.fields);
