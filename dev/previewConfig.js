@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
-import { transformWithOxc } from 'vite';
+import { createLogger, transformWithOxc } from 'vite';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -34,6 +34,15 @@ const compileAppSource = {
     },
 };
 
+// Vite reports a proxy error whenever a tab with an open socket is closed.
+const createQuietLogger = () => {
+    const logger = createLogger('error');
+    return {
+        ...logger,
+        error: (message, options) => message.includes('ws proxy') || logger.error(message, options),
+    };
+};
+
 /** Returns the Vite configuration of the browser preview, which forwards /api to the server at `serverUrl`. */
 export const createPreviewConfig = ({ serverUrl, port, isDevelopment = false } = {}) => {
     const serverOptions = {
@@ -46,6 +55,7 @@ export const createPreviewConfig = ({ serverUrl, port, isDevelopment = false } =
         root: resolvePath('browser'),
         cacheDir: resolvePath('../node_modules/.vite'),
         logLevel: 'error',
+        customLogger: createQuietLogger(),
         plugins: [compileAppSource],
         define: { global: 'globalThis', __DEV__: String(isDevelopment) },
         resolve: {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,8 +23,11 @@ const useModalBehaviour = onClose => {
         onClose();
         return true;
     });
+    useEffect(() => Keyboard.dismiss(), []);
     useEffect(() => {
-        Keyboard.dismiss();
+        if (Platform.OS !== 'android') {
+            return undefined;
+        }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
         return () => subscription.remove();
     }, []);

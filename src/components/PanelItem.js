@@ -55,7 +55,13 @@ export const PanelItem = ({
         </>
     );
     if (!onPress) {
-        return <View style={styles.row}>{content}</View>;
+        // A row that holds no control is read, and reached by keyboard, as one item.
+        const isPlainText = !trailing && !children;
+        return (
+            <View accessible={isPlainText} tabIndex={isPlainText ? 0 : undefined} style={styles.row}>
+                {content}
+            </View>
+        );
     }
     return (
         <Pressable

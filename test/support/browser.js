@@ -18,6 +18,6 @@ export const buildPreview = () => build(createPreviewConfig());
 
 /** Serves the built preview in front of the server at `serverUrl`. */
 export const servePreview = async serverUrl => {
-    const server = await preview({ ...createPreviewConfig({ serverUrl, port: 0 }), logLevel: 'silent' });
+    const server = await preview(createPreviewConfig({ serverUrl, port: 0 }));
     return { url: server.resolvedUrls.local[0].replace(/\/$/, ''), stop: () => server.close() };
 };
