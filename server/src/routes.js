@@ -14,6 +14,7 @@ import { fileRoutes } from './files/file.routes.js';
 import { financeRoutes } from './finance/finance.routes.js';
 import { homeRoutes } from './home/home.routes.js';
 import { healthRoutes } from './http/health.routes.js';
+import { importRoutes } from './imports/import.routes.js';
 import { balanceRoutes } from './leave/balance.routes.js';
 import { leaveTypeRoutes } from './leave/leaveType.routes.js';
 import { notificationRoutes } from './notifications/notification.routes.js';
@@ -23,6 +24,7 @@ import { workplaceRoutes } from './organization/workplace.routes.js';
 import { payslipRoutes } from './payslips/payslip.routes.js';
 import { directoryRoutes } from './people/directory.routes.js';
 import { memberRoutes } from './people/member.routes.js';
+import { reportRoutes } from './reports/report.routes.js';
 import { requestRoutes } from './requests/request.routes.js';
 
 // Express tries routes in order, so the busiest subjects come first.
@@ -45,12 +47,14 @@ export const ROUTES = [
     ...fileRoutes,
     ...financeRoutes,
     ...holidayRoutes,
+    ...importRoutes,
     ...inviteRoutes,
     ...leaveTypeRoutes,
     ...memberRoutes,
     ...orgRoutes,
     ...passwordRoutes,
     ...payslipRoutes,
+    ...reportRoutes,
     ...sessionRoutes,
     ...workplaceRoutes,
 ];
