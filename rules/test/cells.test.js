@@ -46,12 +46,13 @@ for (const [text, expected] of [
     ['(Rp 500.000,-)', -500_000],
     ['500-', -500],
     ['Rp -', 0],
+    ['4.512345E+06', 4_512_345],
     ['0.30000000000000004', 0.1 + 0.2],
 ]) {
     test(`"${text}" is ${expected}`, () => assert.deepEqual(readColumn([text]), [expected]));
 }
 
-for (const text of ['1.00.000', '4500.000', '5 juta', '10%', '1E+06', '$5', 'Rp']) {
+for (const text of ['1.00.000', '4500.000', '5 juta', '10%', '4.5E+06', '$5', 'Rp']) {
     test(`"${text}" is not an amount`, () =>
         assert.throws(() => readColumn([text]), { code: 'cell_not_number' }));
 }

@@ -17,6 +17,7 @@ const NUMBER_SYNTAX = {
 export const NUMBER_FORMATS = Object.keys(NUMBER_SYNTAX);
 
 const NEGATIVE_PATTERN = /^\((.*)\)$|^[-−–](.+)$|^(.+)-$/;
+const EXPONENT_PATTERN = /^-?\d[.,](\d+)E\+?(\d+)$/i;
 const SINGLE_GROUP_PATTERN = /^\D*\d{1,3}[.,]\d{3}\D*$/;
 
 const CURRENCY_SYMBOLS = {
@@ -46,6 +47,11 @@ export const parseNumber = (cell, format, unitPattern) => {
         .replace(/[.,]-+(?=\)?$)|^\+/, '');
     if (/^[-–—]$/.test(text)) {
         return 0;
+    }
+    const exponentMatch = text.match(EXPONENT_PATTERN);
+    if (exponentMatch) {
+        // A narrow column shows 4,512,345 as 4.5E+06, so the notation must spell out every whole digit.
+        return exponentMatch[1].length >= Number(exponentMatch[2]) ? Number(text.replace(',', '.')) : null;
     }
     const negatedText = text.match(NEGATIVE_PATTERN)?.slice(1).find(Boolean);
     const match = (negatedText ?? text).trim().match(NUMBER_SYNTAX[format].pattern);

@@ -8,14 +8,22 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|NAME\?|#{2,})$/;
 const PLACEHOLDER_PATTERN = /^([-–—]*|[nN]\/[aA]|NULL)$/;
 
-/** Returns the cell's text without invisible characters and without the markers '007 and ="007". */
-export const toCellText = cell =>
-    (cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '#NUM!') : String(cell ?? ''))
+// Most cells are single-spaced ASCII without a marker, and skip the cleaning.
+const UNCLEAN_TEXT_PATTERN = /[^ -~]|^[ '=]| {2}| $/;
+
+const cleanText = text =>
+    text
         .normalize()
         .replace(/[\u200b\u200e\u200f\u2060\ufeff\u00ad]/g, '')
         .replace(/\s+/g, ' ')
         .trim()
         .replace(/^'(?=[\d=+\-@])|^="(.*)"$/, '$1');
+
+/** Returns the cell's text without invisible characters and without the markers '007 and ="007". */
+export const toCellText = cell => {
+    const text = cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '#NUM!') : String(cell ?? '');
+    return UNCLEAN_TEXT_PATTERN.test(text) ? cleanText(text) : text;
+};
 
 export const isBlankCell = cell => PLACEHOLDER_PATTERN.test(toCellText(cell));
 

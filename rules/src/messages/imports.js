@@ -185,4 +185,9 @@ export const IMPORT_REFUSALS = {
         en: 'The file has several sheets. Only “{text}” is imported.',
         id: 'Berkas ini memiliki beberapa lembar. Hanya “{text}” yang diimpor.',
     },
+    amounts_empty: {
+        status: 422,
+        en: 'Empty cells in this column count as 0. Check that none of them shows an error such as #N/A.',
+        id: 'Sel kosong di kolom ini dihitung 0. Pastikan tidak ada yang berisi galat seperti #N/A.',
+    },
 };

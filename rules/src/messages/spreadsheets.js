@@ -31,8 +31,8 @@ export const SPREADSHEET_REFUSALS = {
     },
     sheet_headings_missing: {
         status: 422,
-        en: 'No heading row was found. The sheet needs a row of headings in separate columns, such as Employee No, Name and Email.',
-        id: 'Baris judul kolom tidak ditemukan. Lembar harus memiliki judul di kolom terpisah, misalnya NIK, Nama, dan Email.',
+        en: 'No heading row was found. The sheet needs a row of headings in separate columns, such as Employee No, Name and Email. If it has one, delete the rows above it.',
+        id: 'Baris judul kolom tidak ditemukan. Lembar harus memiliki judul di kolom terpisah, misalnya NIK, Nama, dan Email. Jika sudah ada, hapus baris di atasnya.',
     },
     sheet_has_no_rows: {
         status: 422,

@@ -42,7 +42,7 @@ export const createWordMatcher = alternatives => {
 export const toHeadingKeywords = heading => toKeywords(heading.replace(/([a-z]{2})([A-Z])/g, '$1 $2'));
 
 const REFERENCE_HEADING_PATTERN =
-    /^(no|nomor|nomer|kode|status|tanggal|tgl)\b|\b(no|number|id|code|status|date|rekening|rek|norek|npwp|ktp)$|^(index|periode?|month|bulan|year|tahun|bank|(bank )?account|phone|telepon|hp|notes?|keterangan|catatan)$/;
+    /^(no(?! pay| show)|nomor|nomer|kode|status|tanggal|tgl)\b|\b(no|number|id|code|status|date|rekening|rek|norek|npwp|ktp)$|^(index|periode?|month|bulan|year|tahun|bank|(bank )?account|phone|telepon|hp|notes?|keterangan|catatan)$/;
 
 /** Whether `heading` names digits that are not a quantity, such as a row number or a bank account. */
 export const isReferenceHeading = heading =>

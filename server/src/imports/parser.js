@@ -17,13 +17,23 @@ let worker = null;
 let idleTimer = null;
 
 const stopWorker = () => {
-    worker.terminate();
+    worker?.terminate();
     worker = null;
+};
+
+const startWorker = () => {
+    const newWorker = new Worker(WORKER_URL, WORKER_OPTIONS);
+    // Without a listener, an error between two tasks would end the process.
+    return newWorker.on('error', () => {
+        if (worker === newWorker) {
+            stopWorker();
+        }
+    });
 };
 
 const runInWorker = async task => {
     clearTimeout(idleTimer);
-    worker ??= new Worker(WORKER_URL, WORKER_OPTIONS);
+    worker ??= startWorker();
     try {
         worker.postMessage(task);
         const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) });

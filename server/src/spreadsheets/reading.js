@@ -15,7 +15,7 @@ const BINARY_EXTENSIONS = ['xlsx', 'xlsm', 'zip', 'cfb', 'ods', 'docx', 'pdf', '
 const CSV_OPTIONS = { delimitersToGuess: ['\t', ';', '|', ','], comments: 'sep=' };
 
 const readCsv = bytes => {
-    const text = iconv.decode(bytes, chardet.detect(bytes));
+    const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, '\n');
     const { delimiter } = Papa.parse(text, { ...CSV_OPTIONS, preview: 1, skipEmptyLines: 'greedy' }).meta;
     const rows = [];
     let rowNumber = 0;

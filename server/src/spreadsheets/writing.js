@@ -29,6 +29,10 @@ async function* generateCsv(Papa, { columns, batches }) {
 
 const createCsvContent = async table => generateCsv((await import('papaparse')).default, table);
 
+// XLSX reads "_x0041_" as "A", and ExcelJS does not escape it.
+const escapeXlsxValue = value =>
+    typeof value === 'string' ? value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : value;
+
 const fillWorkbook = async (workbook, output, { title, columns, batches }) => {
     const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
     sheet.columns = columns.map(({ heading, type }) => ({
@@ -37,7 +41,8 @@ const fillWorkbook = async (workbook, output, { title, columns, batches }) => {
         style: { numFmt: COLUMN_TYPES[type].numFmt },
     }));
     sheet.getRow(1).font = { bold: true };
-    const toCell = (value, index) => (value && columns[index].type === 'date' ? new Date(value) : value);
+    const toCell = (value, index) =>
+        value && columns[index].type === 'date' ? new Date(value) : escapeXlsxValue(value);
 
     for await (const items of batches) {
         if (output.destroyed) {

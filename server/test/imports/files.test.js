@@ -31,6 +31,7 @@ for (const [subject, content] of [
     ['UTF-8 with a byte order mark', `\ufeff${joinRows(';')}`],
     ['Windows-1252', iconv.encode(joinRows(';'), 'windows-1252')],
     ['UTF-16 with tabs', iconv.encode(joinRows('\t'), 'utf-16le', { addBOM: true })],
+    ['mixed line ends', `Data karyawan\r${joinRows(';')}\n\n\n`],
     ['a "sep=" line', `sep=;\r\n${joinRows(';')}`],
     [
         'title, empty, total and footnote rows',

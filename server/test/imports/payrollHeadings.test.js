@@ -13,7 +13,10 @@ for (const [expectedTarget, headings] of [
         'earning',
         ['GAJI POKOK', 'Tunj. Makan', 'Tunjangan Hari Raya', 'Lembur (Rp)', 'BasicSalary', 'meal_allowance'],
     ],
-    ['deduction', ['Pot. BPJS', 'PPh21', 'BPJS Kesehatan 1%', 'Income tax', 'Potongan Gaji']],
+    [
+        'deduction',
+        ['Pot. BPJS', 'PPh21', 'BPJS Kesehatan 1%', 'Income tax', 'Potongan Gaji', 'No-pay deduction'],
+    ],
     ['repayment', ['Kasbon', 'Potongan Kasbon', 'Loan', 'Salary advance']],
     ['totalEarnings', ['Gaji Bruto', 'Total Pendapatan', 'Gross pay', 'Total Earnings (IDR)']],
     ['totalDeductions', ['Total Potongan', 'Total deductions', 'Jumlah Potongan (Rp)']],

@@ -80,6 +80,15 @@ test('a row with formula errors is refused', async () => {
     assert.deepEqual(summarizeIssues(errors), ['D2 net_missing']);
 });
 
+test('a formula error in a workbook without a net column gives a warning', async () => {
+    const rows = [
+        ['NIK', 'Gaji', 'Lembur'],
+        ['01', 900, { error: '#N/A' }],
+    ];
+    const { warnings } = await preview(await buildWorkbook({ Gaji: rows }));
+    assert.deepEqual(summarizeIssues(warnings), ['C2 amounts_empty']);
+});
+
 test('headings on two rows are read together', async () => {
     await commit([
         'NIK;Nama;Pendapatan;;Potongan;;Gaji Bersih',

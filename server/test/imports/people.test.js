@@ -89,6 +89,16 @@ test('a number that lost its leading zeros matches, and keeps them', async () =>
     assert.deepEqual(getCounts(result), { created: 0, updated: 0, unchanged: 2 });
 });
 
+test('a number without its zeros and with a new e-mail matches only under the same name', async () => {
+    await commit(STAFF);
+    const result = await commit([
+        'NIK,Name,Email',
+        '7,Agus Salim,salim@example.com',
+        '8,Eko,eko@example.com',
+    ]);
+    assert.deepEqual(getCounts(result), { created: 1, updated: 1, unchanged: 0 });
+});
+
 test('the e-mail of someone who has joined is kept, with a warning', async () => {
     const member = await addMember(hr, 'Gita', { employeeNo: '1' });
     const { warnings } = await commit(['NIK,Email', '1,other@example.com']);

@@ -17,11 +17,12 @@ const ROLE_PATTERNS = {
     hr_admin: /^(hrd? ?admin|admin (hrd?|sdm))$/,
 };
 
-const findExistingMember = ({ index }, { employeeNo, email }) => {
-    const numberMatches = index.listByNumber(employeeNo);
-    // With another e-mail address, "123" may be a different person from "00123".
-    const isCertain = numberMatches.length === 1 && (numberMatches[0].employeeNo === employeeNo || !email);
-    return isCertain ? numberMatches[0] : index.listByEmail(email)[0];
+const findExistingMember = ({ index }, { employeeNo, name, email }) => {
+    const [member, ...otherMatches] = index.listByNumber(employeeNo);
+    // With another name and e-mail address, "123" may be a different person from "00123".
+    const isConfirmed =
+        member?.employeeNo === employeeNo || !email || index.listByName(name).includes(member);
+    return member && otherMatches.length === 0 && isConfirmed ? member : index.listByEmail(email)[0];
 };
 
 const resolveRole = ({ sheet, issues }, record) => {
