@@ -63,6 +63,8 @@ export const AdminHomeScreen = ({ navigation }) => {
                 <LinkItem icon="sitemap-outline" screen="ChainList" />
             </Panel>
             <Panel title={t('admin.data')}>
+                <LinkItem icon="chart-bar" screen="ReportList" />
+                <LinkItem icon="file-upload-outline" screen="ImportList" />
                 <LinkItem icon="history" screen="AuditLog" />
             </Panel>
         </Page>

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../../hooks/useDialog';
+import { useHome } from '../../hooks/useHome';
+import { useWholeList } from '../../hooks/usePagedList';
+import { queryWorkplaces } from '../../services/organization.service';
+import { queryDepartments } from '../../services/people.service';
+import { ChipButton } from '../ChipButton';
+import { ChoiceDialog } from '../ChoiceDialog';
+
+const OptionChip = ({ label, options, value = null, onChange }) => {
+    const { t } = useTranslation();
+    const dialog = useDialog();
+    const selectedOption = options.find(option => option.value === value);
+    const allOptions = [{ value: null, label: t('common.all') }, ...options];
+    return (
+        <>
+            <ChipButton
+                label={selectedOption?.label ?? label}
+                icon="chevron-down"
+                selected={Boolean(selectedOption)}
+                onPress={dialog.open}
+            />
+            <ChoiceDialog
+                dialog={dialog}
+                title={label}
+                options={allOptions}
+                selectedValue={value}
+                onSelect={onChange}
+            />
+        </>
+    );
+};
+
+/** Chips for the `filters` {department, workplaceId}. A filter that has nothing to choose from is left out. */
+export const MemberFilterChips = ({ filters, onChange }) => {
+    const { t } = useTranslation();
+    const { org } = useHome();
+    const departments = useWholeList(queryDepartments()).items;
+    const workplaces = useWholeList(queryWorkplaces()).items;
+    const offices = [{ id: org.id, name: t('org.mainOffice') }, ...workplaces];
+    return (
+        <>
+            {departments.length > 0 && (
+                <OptionChip
+                    label={t('people.department')}
+                    options={departments.map(({ department }) => ({ value: department, label: department }))}
+                    value={filters.department}
+                    onChange={department => onChange({ ...filters, department })}
+                />
+            )}
+            {workplaces.length > 0 && (
+                <OptionChip
+                    label={t('people.workplace')}
+                    options={offices.map(({ id, name }) => ({ value: id, label: name }))}
+                    value={filters.workplaceId}
+                    onChange={workplaceId => onChange({ ...filters, workplaceId })}
+                />
+            )}
+        </>
+    );
+};
