@@ -73,7 +73,7 @@ test('HR answers for an unknown payroll heading and confirms a negative net', as
     const phone = await openImport(openPhone, hr, 'Payslips');
     await phone.tap('Previous');
     await chooseCsv(phone, ['Email,Gaji,Koperasi', `${employee.member.email},100,150`]);
-    await expect(phone.getText('First choose what each marked column holds.')).toBeVisible();
+    await expect(phone.getText('First choose what every column holds.')).toBeVisible();
 
     await phone.tap('Koperasi (C)');
     await phone.confirm('Deduction');

@@ -112,7 +112,7 @@ test('a company of 400 moves in from spreadsheets and closes its first month', a
     await expect(morningPhone.getText('You are clocked out')).toBeVisible();
     await morningPhone.goBack();
     await morningPhone.tap('Attendance history');
-    await expect(morningPhone.getButton(/^Tue, 12 Jan 21:55–06:05 Present/)).toBeVisible();
+    await expect(morningPhone.getButton('Tue, 12 Jan Present 21:55–06:05')).toBeVisible();
 
     server.setTime('2027-01-31 16:00');
     const hrPhone = await openPhone(hr);

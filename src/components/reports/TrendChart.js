@@ -47,8 +47,8 @@ export const TrendChart = ({ days }) => {
     }
 
     const [startDate, endDate] = [days[0].date, days.at(-1).date];
-    const describeTotal = ({ field }) =>
-        `${t(`reports.series.${field}`)} ${formatNumber(sumBy(days, day => day[field]))}`;
+    const formatTotal = field => formatNumber(sumBy(days, day => day[field]));
+    const describeTotal = ({ field }) => `${t(`reports.series.${field}`)} ${formatTotal(field)}`;
     const worstDay = maxBy(days, ({ absent }) => absent);
     const sentences = [
         t('reports.chartLabel', {
@@ -94,7 +94,10 @@ export const TrendChart = ({ days }) => {
                                 { backgroundColor: colors[series.tone], opacity: series.opacity },
                             ]}
                         />
-                        <AppText variant="detail">{describeTotal(series)}</AppText>
+                        <View style={styles.legendTexts}>
+                            {renderCaption(t(`reports.series.${series.field}`))}
+                            <AppText variant="value">{formatTotal(series.field)}</AppText>
+                        </View>
                     </View>
                 ))}
             </View>
@@ -110,8 +113,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm,
-        minWidth: '50%',
+        width: '50%',
         paddingRight: SPACING.sm,
     },
+    legendTexts: { flex: 1 },
     swatch: { width: 10, height: 10, borderRadius: 2 },
 });

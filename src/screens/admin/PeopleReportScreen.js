@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { LinkItem } from '../../components/LinkItem';
 import { ReportPage } from '../../components/reports/ReportPage';
-import { StatusChip } from '../../components/StatusChip';
 import { joinDetails } from '../../utils/text';
 
 const renderRow = ({ id, name, employeeNo, position, department, email, active }) => (
     <LinkItem
         title={name}
         detail={joinDetails(employeeNo, position, department) || email}
-        trailing={active ? undefined : <StatusChip status="inactive" />}
+        status={active ? undefined : 'inactive'}
         screen="MemberDetail"
         params={{ id }}
     />
