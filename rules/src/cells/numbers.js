@@ -17,7 +17,7 @@ const NUMBER_SYNTAX = {
 export const NUMBER_FORMATS = Object.keys(NUMBER_SYNTAX);
 
 const NEGATIVE_PATTERN = /^\((.*)\)$|^[-−–](.+)$|^(.+)-$/;
-const EXPONENT_PATTERN = /^-?\d[.,](\d+)E\+?(\d+)$/i;
+const EXPONENT_PATTERN = /^-?\d[.,]?(\d*)E\+?(\d+)$/i;
 const SINGLE_GROUP_PATTERN = /^\D*\d{1,3}[.,]\d{3}\D*$/;
 
 const CURRENCY_SYMBOLS = {
