@@ -1,2 +1,6 @@
 /** Joins the non-empty `parts` into one second line. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Returns picker options for `values`, labelled by the texts under `textPrefix`. */
+export const toTextOptions = (values, t, textPrefix) =>
+    values.map(value => ({ value, label: t(`${textPrefix}.${value}`) }));

@@ -87,6 +87,8 @@ const ADMIN_LISTS = [
     'LeaveTypeList',
     'ChainList',
     'AuditLog',
+    'ImportList',
+    'ReportList',
 ];
 
 const HR_ROUTES = [
@@ -110,6 +112,13 @@ const HR_ROUTES = [
     ['AnnouncementForm', 'Admin', 'screens.AnnouncementList', 'screens.AnnouncementForm'],
     ['WorkplaceForm', 'Admin', 'screens.WorkplaceList', 'screens.WorkplaceForm'],
     ['LeaveTypeForm', 'Admin', 'screens.LeaveTypeList', /^(Annual leave|Cuti tahunan)/],
+    ['Import', 'Admin', 'screens.ImportList', 'imports.kinds.payslips.name'],
+    ...['AttendanceReport', 'LeaveReport', 'AdvanceReport', 'PeopleReport'].map(screen => [
+        screen,
+        'Admin',
+        'screens.ReportList',
+        `screens.${screen}`,
+    ]),
     ['ChainForm', 'Admin', 'screens.ChainList', 'requests.types.advance'],
 ];
 

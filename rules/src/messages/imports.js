@@ -162,8 +162,8 @@ export const IMPORT_REFUSALS = {
     },
     net_missing: {
         status: 422,
-        en: "The net pay is empty or shows an error such as #N/A. Check this row's formulas.",
-        id: 'Gaji bersih kosong atau berisi galat seperti #N/A. Periksa rumus di baris ini.',
+        en: 'The net pay is empty. Check this row.',
+        id: 'Gaji bersih kosong. Periksa baris ini.',
     },
     payslip_row_empty: {
         status: 422,
@@ -184,10 +184,5 @@ export const IMPORT_REFUSALS = {
         status: 422,
         en: 'The file has several sheets. Only “{text}” is imported.',
         id: 'Berkas ini memiliki beberapa lembar. Hanya “{text}” yang diimpor.',
-    },
-    amounts_empty: {
-        status: 422,
-        en: 'Empty cells in this column count as 0. Check that none of them shows an error such as #N/A.',
-        id: 'Sel kosong di kolom ini dihitung 0. Pastikan tidak ada yang berisi galat seperti #N/A.',
     },
 };

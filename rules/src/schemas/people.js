@@ -1,17 +1,22 @@
 import * as z from 'zod';
 import {
     createTextField,
-    dateField,
     emailField,
     idField,
     nameField,
     optionalNameField,
     pageQuery,
+    refuseWith,
 } from './fields.js';
 
 export const ROLES = ['employee', 'approver', 'hr_admin'];
 export const APPROVING_ROLES = ['approver', 'hr_admin'];
 export const MEMBER_STATUSES = ['active', 'invited', 'inactive'];
+
+// Unlike other dates, this one can lie before 2000.
+const joinDateField = z.iso
+    .date({ abort: true })
+    .refine(date => date >= '1950' && date < '2101', refuseWith('invalid_date'));
 
 export const inviteSchema = z.object({
     name: nameField,
@@ -24,7 +29,7 @@ export const inviteSchema = z.object({
     employeeNo: createTextField(64)
         .transform(text => text || null)
         .nullish(),
-    joinDate: dateField.nullish(),
+    joinDate: joinDateField.nullish(),
     workplaceId: idField.nullish(),
 });
 

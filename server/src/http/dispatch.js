@@ -4,6 +4,7 @@ import { runTransaction } from '../database/transaction.js';
 import { FileReply } from './fileReply.js';
 import { handleOnce } from './idempotency.js';
 import { getLanguage, parseRouteInput, readJsonBody } from './input.js';
+import { toNetworkAddress } from './rateLimits.js';
 import { receiveUpload, removeUpload } from './upload.js';
 
 const authorize = async ({ db, now }, route, request) => {
@@ -48,7 +49,7 @@ const runRoute = async (services, route, request, response) => {
         upload,
     };
     if (route.access === 'public') {
-        context.address = request.ip;
+        context.address = toNetworkAddress(request.ip);
     } else {
         context.caller = await authorize(context, route, request);
         context.orgId = context.caller.org.id;

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@rekan/rules/refusal';
 import { mapValues } from 'es-toolkit';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 const QUARTER_HOUR_S = 15 * 60;
@@ -16,6 +17,15 @@ const LIMITS = {
     resetMailsPerAddress: { points: 200, duration: QUARTER_HOUR_S },
     newOrgsPerAddress: { points: 100, duration: HOUR_S, refusalCode: 'too_many_new_orgs' },
     uploadedKilobytes: { points: 1024 * 1024, duration: QUARTER_HOUR_S },
+};
+
+/** Returns what the per-address limits count. One IPv6 subscriber holds a whole /64 network. */
+export const toNetworkAddress = ip => {
+    if (!ipaddr.isValid(ip ?? '')) {
+        return ip;
+    }
+    const address = ipaddr.process(ip);
+    return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
 };
 
 const createRateLimit = (db, name, { points, duration, refusalCode = 'too_many_attempts' }) => {

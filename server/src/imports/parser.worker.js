@@ -44,7 +44,6 @@ const parseFile = async ({ path, kind, layoutOptions, sheetName, choices = {}, l
     }
     return {
         name: table.sheetName,
-        isWorkbook: table.sheetName !== null,
         sheetNames: table.sheetNames,
         targets: [
             ...[...layout.targets].map(([target, { label }]) => ({ target, label })),

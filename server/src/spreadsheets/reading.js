@@ -1,12 +1,10 @@
 import { Refusal } from '@rekan/rules/refusal';
-import { MAX_HEADING_ROW, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES } from '@rekan/rules/spreadsheets';
+import { MAX_HEADING_ROW, MAX_SHEET_ROWS } from '@rekan/rules/spreadsheets';
 import chardet from 'chardet';
-import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-// This build unpacks an entry into a buffer of its declared size, so the declared sizes bound its memory.
-import readExcelFile from 'read-excel-file/universal';
+import { readWorkbook } from './workbook.js';
 
 // Formats that are not XLSX are listed too, so that they are refused instead of being decoded as text.
 const BINARY_EXTENSIONS = ['xlsx', 'xlsm', 'zip', 'cfb', 'ods', 'docx', 'pdf', 'jpg', 'png'];
@@ -34,29 +32,11 @@ const readCsv = bytes => {
     return [{ name: null, rows }];
 };
 
-const sumUnpackedBytes = bytes => {
-    let totalBytes = 0;
-    unzipSync(bytes, {
-        filter: ({ originalSize }) => {
-            totalBytes += originalSize;
-            return false;
-        },
-    });
-    return totalBytes;
-};
-
-const readWorkbook = async bytes => {
-    if (sumUnpackedBytes(bytes) > MAX_UNPACKED_BYTES) {
-        throw new Refusal('sheet_too_large');
-    }
-    return (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data }));
-};
-
 /** Returns one {name, rows} for each sheet of an XLSX or CSV file. Empty rows keep their index. */
 export const readSheets = async bytes => {
     try {
         const fileType = await fileTypeFromBuffer(bytes);
-        return BINARY_EXTENSIONS.includes(fileType?.ext) ? await readWorkbook(bytes) : readCsv(bytes);
+        return BINARY_EXTENSIONS.includes(fileType?.ext) ? readWorkbook(bytes) : readCsv(bytes);
     } catch (error) {
         throw error instanceof Refusal ? error : new Refusal('sheet_unreadable');
     }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { toNetworkAddress } from '../../src/http/rateLimits.js';
 import { defineRoute } from '../../src/http/route.js';
 import { readSettings } from '../../src/settings.js';
 import { createOrg, setUpServer } from '../setup.js';
@@ -51,4 +52,9 @@ test('a route without an access rule cannot be declared', () => {
 
 test('an invalid setting is named in the error', () => {
     assert.throws(() => readSettings({ PORT: '3000' }), /DATABASE_URL: is required/);
+});
+
+test('limits count an IPv6 /64 as one address, and IPv4-mapped addresses separately', () => {
+    const ips = ['2001:db8::1', '2001:db8::2', '::ffff:192.0.2.1', '::ffff:192.0.2.2'];
+    assert.equal(new Set(ips.map(toNetworkAddress)).size, 3);
 });

@@ -90,3 +90,8 @@ test('the audit log keeps the old and new value of a change', async () => {
 test('the audit log cannot be changed', async () => {
     await assert.rejects(server.db('auditLog').delete(), /append-only/);
 });
+
+test('a join date can lie before 2000', async () => {
+    const { member } = await inviteMember(await createOrg(server), 'Pak Slamet', { joinDate: '1994-03-01' });
+    assert.equal(member.joinDate, '1994-03-01');
+});

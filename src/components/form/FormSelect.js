@@ -14,10 +14,6 @@ import { PickerControl } from './PickerControl';
 // The picker's values are strings, so null travels as this one.
 const NO_VALUE = '';
 
-/** Returns picker options for `values`, labelled by the texts under `textPrefix`. */
-export const toTextOptions = (values, t, textPrefix) =>
-    values.map(value => ({ value, label: t(`${textPrefix}.${value}`) }));
-
 // On iOS the picker is a wheel, which opens in a sheet.
 const WheelSelect = ({ text, children, ...frameProps }) => {
     const { t } = useTranslation();

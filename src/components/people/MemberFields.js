@@ -3,10 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWholeList } from '../../hooks/usePagedList';
 import { queryWorkplaces } from '../../services/organization.service';
+import { toTextOptions } from '../../utils/text';
 import { FormDate } from '../form/FormDate';
 import { FormEmail, FormInput } from '../form/FormInput';
 import { FormPerson } from '../form/FormPerson';
-import { FormSelect, toTextOptions } from '../form/FormSelect';
+import { FormSelect } from '../form/FormSelect';
 
 export const EMPTY_MEMBER = {
     name: '',

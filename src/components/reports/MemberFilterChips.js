@@ -1,35 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../../hooks/useDialog';
 import { useHome } from '../../hooks/useHome';
 import { useWholeList } from '../../hooks/usePagedList';
 import { queryWorkplaces } from '../../services/organization.service';
 import { queryDepartments } from '../../services/people.service';
-import { ChipButton } from '../ChipButton';
-import { ChoiceDialog } from '../ChoiceDialog';
-
-const OptionChip = ({ label, options, value = null, onChange }) => {
-    const { t } = useTranslation();
-    const dialog = useDialog();
-    const selectedOption = options.find(option => option.value === value);
-    const allOptions = [{ value: null, label: t('common.all') }, ...options];
-    return (
-        <>
-            <ChipButton
-                label={selectedOption?.label ?? label}
-                icon="chevron-down"
-                selected={Boolean(selectedOption)}
-                onPress={dialog.open}
-            />
-            <ChoiceDialog
-                dialog={dialog}
-                title={label}
-                options={allOptions}
-                selectedValue={value}
-                onSelect={onChange}
-            />
-        </>
-    );
-};
+import { OptionChip } from '../FilterChip';
 
 /** Chips for the `filters` {department, workplaceId}. A filter that has nothing to choose from is left out. */
 export const MemberFilterChips = ({ filters, onChange }) => {

@@ -8,11 +8,12 @@ import { FormItemList } from '../../components/form/FormItemList';
 import { FormAmount, FormNumber } from '../../components/form/FormNumber';
 import { FormPage } from '../../components/form/FormPage';
 import { FormPerson } from '../../components/form/FormPerson';
-import { FormSelect, toTextOptions } from '../../components/form/FormSelect';
+import { FormSelect } from '../../components/form/FormSelect';
 import { FormToggle } from '../../components/form/FormToggle';
 import { REQUEST_TYPE_VIEWS } from '../../components/requests/types';
 import { useServerForm } from '../../hooks/useServerForm';
 import { saveChain } from '../../services/approval.service';
+import { toTextOptions } from '../../utils/text';
 
 const schema = chainSchema.extend({ enabled: z.boolean() });
 

@@ -5,12 +5,13 @@ import { FormInput } from '../../components/form/FormInput';
 import { FormAmount, FormNumber } from '../../components/form/FormNumber';
 import { FormPage } from '../../components/form/FormPage';
 import { FormPerson } from '../../components/form/FormPerson';
-import { FormSelect, toTextOptions } from '../../components/form/FormSelect';
+import { FormSelect } from '../../components/form/FormSelect';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useHome';
 import { useServerData } from '../../hooks/useServerData';
 import { useServerForm } from '../../hooks/useServerForm';
 import { addFinancialEntry, queryOpenAdvances } from '../../services/finance.service';
+import { toTextOptions } from '../../utils/text';
 
 const EntryFields = () => {
     const { t, formatDate, formatMoney } = useFormat();

@@ -47,21 +47,11 @@ const warnAboutRounding = (records, lineColumns, issues) => {
     }
 };
 
-// A workbook's error cells are read as empty, and without a net column nothing else would reveal them.
-const warnAboutEmptyCells = (records, lineColumns, issues) => {
-    for (const column of lineColumns) {
-        const emptyRecord = records.find(({ numbers }) => !(column.index in numbers));
-        if (emptyRecord) {
-            issues.addWarning({ rowNumber: emptyRecord.rowNumber, column }, 'amounts_empty');
-        }
-    }
-};
-
 /**
  * Returns a function that checks a record of `sheet` against its total columns, and returns its non-zero
  * lines as {label, kind, amount, isRepayment}.
  */
-export const createLineReader = ({ columns, records, isWorkbook }, issues) => {
+export const createLineReader = ({ columns, records }, issues) => {
     const lineColumns = columns.filter(isLineColumn);
     const totalColumns = columns.filter(
         column => !isLineColumn(column) && records.some(({ numbers }) => column.index in numbers),
@@ -74,9 +64,6 @@ export const createLineReader = ({ columns, records, isWorkbook }, issues) => {
             (!hasNetColumn && records.some(record => getAmount(record, column) > 0)),
     );
     warnAboutRounding(records, lineColumns, issues);
-    if (isWorkbook && !hasNetColumn) {
-        warnAboutEmptyCells(records, lineColumns, issues);
-    }
 
     const checkTotal = (record, column) => {
         const location = { rowNumber: record.rowNumber, column };
@@ -88,7 +75,6 @@ export const createLineReader = ({ columns, records, isWorkbook }, issues) => {
         if (stated !== undefined && !totals.some(agrees)) {
             issues.addError(location, 'total_mismatch', { stated, computed: totals[0] });
         } else if (isNet && !totals.some(agrees)) {
-            // A formula error in any amount spreads to the net, which is then read as empty.
             issues.addError(location, 'net_missing');
         }
     };

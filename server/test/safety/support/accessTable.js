@@ -138,6 +138,19 @@ export const ACCESS_TABLE = {
     'POST /admin/workplaces': ANY_HR,
     'PATCH /admin/workplaces/:id': HR_WITH_ID_IN_PATH,
     'DELETE /admin/workplaces/:id': HR_WITH_ID_IN_PATH,
+
+    'POST /admin/imports/people': ANY_HR,
+    'POST /admin/imports/leave-balances': HR_WITH_ID_IN_BODY,
+    'POST /admin/imports/payslips': HR_WITH_ID_IN_BODY,
+    'GET /admin/imports/people/template': ANY_HR,
+    'GET /admin/imports/leave-balances/template': ANY_HR,
+    'GET /admin/imports/payslips/template': ANY_HR,
+    'GET /admin/imports/progress': ANY_HR,
+    'GET /admin/reports/attendance': ANY_HR,
+    'GET /admin/reports/attendance-trend': ANY_HR,
+    'GET /admin/reports/leave-balances': ANY_HR,
+    'GET /admin/reports/advances': ANY_HR,
+    'GET /admin/reports/people': ANY_HR,
 };
 
 /** Returns the scenario's private `values`, grouped by the only `viewers` whose replies may contain them. */

@@ -173,6 +173,30 @@ const buildOrgExamples = ({ ids }) => {
     };
 };
 
+const buildSheetExamples = ({ ids, clients }) => {
+    const { email } = clients.colleague.member;
+    const buildImport = (text, query) => ({ file: Buffer.from(text), query: { ...query, commit: true } });
+    // The search for private values cannot read a compressed workbook.
+    const csv = { format: 'csv' };
+    const month = { from: '2027-01-01', to: '2027-01-31' };
+    const listReports = query => [{ query }, { query: { ...query, workplaceId: ids.workplace } }];
+    return {
+        'POST /admin/imports/people': buildImport('Name,E-mail\nNina,nina@example.com'),
+        'POST /admin/imports/leave-balances': buildImport(`E-mail,Leave type,Used\n${email},Annual leave,2`),
+        'POST /admin/imports/payslips': buildImport(`E-mail,Basic salary\n${email},5000`, {
+            period: '2027-01',
+        }),
+        'GET /admin/imports/people/template': { query: csv },
+        'GET /admin/imports/leave-balances/template': { query: csv },
+        'GET /admin/imports/payslips/template': { query: csv },
+        'GET /admin/reports/attendance': listReports({ ...csv, ...month }),
+        'GET /admin/reports/attendance-trend': listReports(month),
+        'GET /admin/reports/leave-balances': listReports(csv),
+        'GET /admin/reports/advances': listReports(csv),
+        'GET /admin/reports/people': listReports(csv),
+    };
+};
+
 export const buildRouteExamples = scenario => ({
     ...buildAccountExamples(scenario),
     ...buildRequestExamples(scenario),
@@ -180,4 +204,5 @@ export const buildRouteExamples = scenario => ({
     ...buildMoneyExamples(scenario),
     ...buildDocumentExamples(scenario),
     ...buildOrgExamples(scenario),
+    ...buildSheetExamples(scenario),
 });

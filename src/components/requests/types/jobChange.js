@@ -2,10 +2,11 @@ import { JOB_FIELDS, jobChangePayloadSchema } from '@rekan/rules/schemas/payload
 import { APPROVING_ROLES } from '@rekan/rules/schemas/people';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toTextOptions } from '../../../utils/text';
 import { FormDate } from '../../form/FormDate';
 import { FormInput } from '../../form/FormInput';
 import { FormPerson } from '../../form/FormPerson';
-import { FormSelect, toTextOptions } from '../../form/FormSelect';
+import { FormSelect } from '../../form/FormSelect';
 
 const JobChangeFields = () => {
     const { t } = useTranslation();
