@@ -58,7 +58,9 @@ const fillWorkbook = async (workbook, output, { title, columns, batches }) => {
 const createXlsxContent = async table => {
     const { default: ExcelJS } = await import('exceljs');
     const output = new PassThrough();
-    const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream: output, useStyles: true });
+    // Without shared strings ExcelJS stores text as formula results, which SheetJS unescapes twice.
+    const options = { stream: output, useStyles: true, useSharedStrings: true };
+    const workbook = new ExcelJS.stream.xlsx.WorkbookWriter(options);
     fillWorkbook(workbook, output, table).catch(error => output.destroy(error));
     return output;
 };
