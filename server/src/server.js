@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { promisify } from 'node:util';
 import { connectDatabase } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
 import { startEventServer } from './events/eventServer.js';
@@ -13,8 +12,19 @@ import { ROUTES } from './routes.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Answers the requests in progress. close() alone would keep their keep-alive connections in service. */
+const drainHttpServer = async httpServer => {
+    httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await once(httpServer.close(), 'close');
+    clearInterval(idleTimer);
+    clearTimeout(shutdownTimer);
+};
 
 export const startServer = async ({
     settings,
@@ -30,20 +40,15 @@ export const startServer = async ({
 
     const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(services, ROUTES));
     const eventServer = await startEventServer(services, httpServer);
-    const jobRunner = await startJobRunner(services, scheduledJobs);
 
     await once(httpServer.listen(settings.port, settings.host), 'listening');
+    // Started last, so that a process whose port is taken exits without having locked a job.
+    const jobRunner = startJobRunner(services, scheduledJobs);
     const { port } = httpServer.address();
     logger.info({ host: settings.host, port }, 'Server is listening');
 
     const stop = async () => {
-        const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-        await Promise.all([
-            promisify(httpServer.close).call(httpServer),
-            eventServer.stop(),
-            jobRunner.stop(),
-        ]);
-        clearTimeout(shutdownTimer);
+        await Promise.all([drainHttpServer(httpServer), eventServer.stop(), jobRunner.stop()]);
         mailer?.close();
         await db.destroy();
         logger.info('Server has stopped');

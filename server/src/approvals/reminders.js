@@ -3,6 +3,7 @@ import { DAY_MS, toInstant, toWallClock } from '@rekan/rules/timeZones';
 import { iterateBatches, orderBySeq } from '../database/pagination.js';
 import { selectMemberName } from '../database/sql.js';
 import { runTransaction } from '../database/transaction.js';
+import { isolateFailure } from '../jobs/isolation.js';
 import { selectSchedule } from '../organization/schedule.js';
 import { listStepRecipientIds } from './eligibility.js';
 
@@ -31,6 +32,12 @@ const remindApprovers = async (context, step) => {
     }
 };
 
+const remindIfOverdue = async (services, step) => {
+    if (getDeadline(step) <= services.clock.now()) {
+        await runTransaction(services, { orgId: step.orgId }, context => remindApprovers(context, step));
+    }
+};
+
 /** Working days are the approver's, or the requester's for a step that waits for a role. */
 export const remindOverdueApprovers = async services => {
     const { db, clock } = services;
@@ -48,8 +55,8 @@ export const remindOverdueApprovers = async services => {
         );
 
     for await (const steps of iterateBatches(candidates, orderBySeq('approvalSteps'))) {
-        for (const step of steps.filter(candidate => getDeadline(candidate) <= now)) {
-            await runTransaction(services, { orgId: step.orgId }, context => remindApprovers(context, step));
+        for (const step of steps) {
+            await isolateFailure(services, step.orgId, () => remindIfOverdue(services, step));
         }
     }
 };

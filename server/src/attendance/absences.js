@@ -3,6 +3,7 @@ import { findNearestShift, isWorkingDay } from '@rekan/rules/schedule';
 import { getDateInZone, toInstant } from '@rekan/rules/timeZones';
 import { chunk } from 'es-toolkit';
 import { runTransaction } from '../database/transaction.js';
+import { isolateFailure } from '../jobs/isolation.js';
 import { listAllSchedules } from '../organization/schedule.js';
 
 const NOTIFICATION_BATCH_SIZE = 1000;
@@ -41,28 +42,32 @@ const markAbsencesOnDate = async ({ db, orgId, outbox }, { workplaceId, schedule
     }
 };
 
-export const markAbsences = async services => {
+const markAbsencesOfSchedule = async (services, owner) => {
     const { db, clock } = services;
-    for (const owner of await listAllSchedules(db)) {
-        const { orgId, workplaceId, createdAt, schedule } = owner;
-        const scheduleId = workplaceId ?? orgId;
-        const checkpoint = await db('absenceCheckpoints').where({ scheduleId }).first('date');
-        const firstDate = checkpoint
-            ? addDaysToDate(checkpoint.date, 1)
-            : getDateInZone(createdAt, schedule.timeZone);
+    const { orgId, workplaceId, createdAt, schedule } = owner;
+    const scheduleId = workplaceId ?? orgId;
+    const checkpoint = await db('absenceCheckpoints').where({ scheduleId }).first('date');
+    const firstDate = checkpoint
+        ? addDaysToDate(checkpoint.date, 1)
+        : getDateInZone(createdAt, schedule.timeZone);
 
-        for (const date of listDates(firstDate, getLastEndedDate(schedule, clock.now()))) {
-            // Exclusive, so that travel approved at this moment cannot miss the absence that it clears.
-            await runTransaction(services, { orgId, orgLock: 'exclusive' }, async context => {
-                if (isWorkingDay(schedule, date)) {
-                    await markAbsencesOnDate(context, owner, date);
-                }
-                await context
-                    .db('absenceCheckpoints')
-                    .insert({ scheduleId, date })
-                    .onConflict('scheduleId')
-                    .merge();
-            });
-        }
+    for (const date of listDates(firstDate, getLastEndedDate(schedule, clock.now()))) {
+        // Exclusive, so that travel approved at this moment cannot miss the absence that it clears.
+        await runTransaction(services, { orgId, orgLock: 'exclusive' }, async context => {
+            if (isWorkingDay(schedule, date)) {
+                await markAbsencesOnDate(context, owner, date);
+            }
+            await context
+                .db('absenceCheckpoints')
+                .insert({ scheduleId, date })
+                .onConflict('scheduleId')
+                .merge();
+        });
+    }
+};
+
+export const markAbsences = async services => {
+    for (const owner of await listAllSchedules(services.db)) {
+        await isolateFailure(services, owner.orgId, () => markAbsencesOfSchedule(services, owner));
     }
 };

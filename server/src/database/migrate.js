@@ -6,16 +6,16 @@ import { connectDatabase } from './connection.js';
 export const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export const migrateDatabase = async ({ settings, logger }) => {
-    // One connection holds the lock that keeps two starting processes apart; the other migrates.
-    const db = connectDatabase({ ...settings, databasePoolSize: 2 }, logger);
+    const db = connectDatabase(settings, logger);
     try {
-        await db.transaction(async lockTransaction => {
-            await lockTransaction.raw(`select pg_advisory_xact_lock(hashtext('rekan_migrations'))`);
-            await db.migrate.latest({ directory: MIGRATION_DIRECTORY });
+        await db.transaction(async transaction => {
+            // Knex creates its own lock table unguarded, so two first starts would race on it.
+            await transaction.raw(`select pg_advisory_xact_lock(hashtext('rekan_migrations'))`);
             await runMigrations({
                 connectionString: settings.databaseUrl,
                 logger: createWorkerLogger(logger),
             });
+            await transaction.migrate.latest({ directory: MIGRATION_DIRECTORY });
         });
     } finally {
         await db.destroy();

@@ -9,6 +9,8 @@ export const EVENT_CHANNEL = 'rekan_events';
 const MESSAGES_PER_NOTIFY = 35;
 // The retry interval levels off at about 6 hours, so a job is retried for over a year.
 const MAX_JOB_ATTEMPTS = 2000;
+// Lower runs first. Someone who waits for a reset code must not queue behind a company's invites.
+const JOB_PRIORITIES = { sendPasswordResetMail: -1 };
 
 const AUDIT_COLUMNS = {
     orgId: 'uuid',
@@ -38,8 +40,9 @@ const writeOutbox = prepareQuery(`
     with audited as (${buildBulkInsert('audit_log', 'entries', AUDIT_COLUMNS)}),
         notified as (${buildBulkInsert('notifications', 'notifications', NOTIFICATION_COLUMNS)})
     select
-        (select count(graphile_worker.add_job(task, payload, max_attempts => ${MAX_JOB_ATTEMPTS}))
-            from ${buildRecordset('jobs', { task: 'text', payload: 'json' })}) as job_count,
+        (select count(graphile_worker.add_job(
+                task, payload, priority => priority, max_attempts => ${MAX_JOB_ATTEMPTS}))
+            from ${buildRecordset('jobs', { task: 'text', payload: 'json', priority: 'integer' })}) as job_count,
         (select count(pg_notify('${EVENT_CHANNEL}', payload))
             from json_array_elements_text(:messageChunks) as payload) as notify_count`);
 
@@ -89,7 +92,7 @@ export class Outbox {
     /** `task` names one of QUEUED_JOBS. Without a mail server nothing is enqueued. */
     enqueueMail(task, payload) {
         if (this.#transaction.mailEnabled) {
-            this.#buffers.jobs.push({ task, payload });
+            this.#buffers.jobs.push({ task, payload, priority: JOB_PRIORITIES[task] ?? 0 });
         }
     }
 

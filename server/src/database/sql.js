@@ -4,6 +4,7 @@ import { toSnakeCase } from './naming.js';
 /**
  * Returns a function (db, bindings) that runs `sql` as a prepared statement and resolves to its rows.
  * `sql` uses Knex's :name bindings, so casts are written cast(x as type): Knex would read ::date as one.
+ * It names its result columns: with a table's * it would fail once a newer process adds a column.
  */
 export const prepareQuery = sql => {
     const name = hash('sha1', sql);

@@ -13,6 +13,10 @@ const ORG_LOCK_QUERIES = {
  */
 export const lockOrg = (db, orgId, mode) => ORG_LOCK_QUERIES[mode](db, { orgId });
 
+/** Serializes the writes to one `resource` of the organization that run under its shared lock. */
+export const lockOrgResource = ({ db, orgId }, resource) =>
+    db.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`${orgId}/${resource}`]);
+
 /**
  * Runs `work({db, now, orgId, actorId, outbox})` in one transaction, together with the audit entries,
  * notifications, jobs and events that it adds to the outbox.

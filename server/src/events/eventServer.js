@@ -47,6 +47,7 @@ const authenticateSocket = async ({ db, clock }, registry, socket, message) => {
         socket.close(CLOSE_CODES.unauthenticated);
         return;
     }
+    socket.send(JSON.stringify({ type: 'ready' }));
     registry.add(socket, caller);
     startHeartbeat(socket, handshake.heartbeat);
 
@@ -54,9 +55,7 @@ const authenticateSocket = async ({ db, clock }, registry, socket, message) => {
     const revokedSessionIds = await findRevokedSessionIds(db, [caller.sessionId]);
     if (revokedSessionIds.size > 0) {
         socket.close(CLOSE_CODES.unauthenticated);
-        return;
     }
-    socket.send(JSON.stringify({ type: 'ready' }));
 };
 
 export const startEventServer = async (services, httpServer) => {
@@ -66,6 +65,8 @@ export const startEventServer = async (services, httpServer) => {
         noServer: true,
         path: '/events',
         maxPayload: MAX_MESSAGE_BYTES,
+        // ws would wait 30 s for a dead client to answer the close frame.
+        closeTimeout: CLOSE_TIMEOUT_MS,
     });
 
     const closeAllSockets = code => socketServer.clients.forEach(socket => socket.close(code));
@@ -103,11 +104,6 @@ export const startEventServer = async (services, httpServer) => {
     return {
         stop: () => {
             closeAllSockets(CLOSE_CODES.goingAway);
-            // ws would wait 30 s for a dead client to answer the close frame.
-            setTimeout(
-                () => socketServer.clients.forEach(socket => socket.terminate()),
-                CLOSE_TIMEOUT_MS,
-            ).unref();
             socketServer.close();
             return listener.stop();
         },

@@ -8,7 +8,9 @@ import { deleteExpiredRateLimits } from '../http/rateLimits.js';
 import { sendMail } from '../mail/sendMail.js';
 import { sendNotificationMail } from '../notifications/notificationMail.js';
 import { applyDueJobChanges } from '../people/jobChanges.js';
+import { deleteExhaustedJobs, resumeDelayedMail, unlockAbandonedJobs } from './queueMaintenance.js';
 
+const EVERY_MINUTE = '* * * * *';
 const EVERY_QUARTER_HOUR = '*/15 * * * *';
 const EVERY_HOUR = '7 * * * *';
 
@@ -16,9 +18,12 @@ const EVERY_HOUR = '7 * * * *';
 export const QUEUED_JOBS = { sendMail, sendNotificationMail, sendPasswordResetMail };
 
 export const SCHEDULED_JOBS = {
+    unlockAbandonedJobs: { cron: EVERY_MINUTE, run: unlockAbandonedJobs },
+    resumeDelayedMail: { cron: EVERY_MINUTE, run: resumeDelayedMail },
     markAbsences: { cron: EVERY_QUARTER_HOUR, run: markAbsences },
     applyDueJobChanges: { cron: EVERY_QUARTER_HOUR, run: applyDueJobChanges },
     remindOverdueApprovers: { cron: EVERY_QUARTER_HOUR, run: remindOverdueApprovers },
+    deleteExhaustedJobs: { cron: EVERY_HOUR, run: deleteExhaustedJobs },
     deleteUnattachedFiles: { cron: EVERY_HOUR, run: deleteUnattachedFiles },
     deleteExpiredSessions: { cron: EVERY_HOUR, run: deleteExpiredSessions },
     deleteExpiredIdempotencyKeys: { cron: EVERY_HOUR, run: deleteExpiredIdempotencyKeys },

@@ -1,6 +1,5 @@
 import nodemailer from 'nodemailer';
-
-const SMTP_TIMEOUT_MS = 30_000;
+import { SEND_TIMEOUT_MS } from './sendMail.js';
 
 /** Returns a nodemailer transport, or null when no mail server is set. */
 export const createMailer = ({ smtpUrl, mailFrom }, logger) => {
@@ -9,7 +8,14 @@ export const createMailer = ({ smtpUrl, mailFrom }, logger) => {
         return null;
     }
     return nodemailer.createTransport(
-        { url: smtpUrl, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS },
+        {
+            url: smtpUrl,
+            pool: true,
+            // nodemailer would send the password in clear text to a server that offers no STARTTLS.
+            requireTLS: Boolean(new URL(smtpUrl).password),
+            connectionTimeout: SEND_TIMEOUT_MS,
+            socketTimeout: SEND_TIMEOUT_MS,
+        },
         { from: mailFrom },
     );
 };

@@ -26,7 +26,3 @@ export const requireValidManager = async (context, memberId, managerId, field) =
         throw new Refusal(code, { field });
     }
 };
-
-/** Serializes changes of manager that run under the organization's shared lock. */
-export const lockHierarchy = ({ db, orgId }) =>
-    db.raw('select pg_advisory_xact_lock(hashtextextended(:orgId, 1))', { orgId });

@@ -1,6 +1,8 @@
 import { toInstant } from '@rekan/rules/timeZones';
-import { runTransaction } from '../database/transaction.js';
-import { findManagerProblem, lockHierarchy } from './hierarchy.js';
+import { groupBy } from 'es-toolkit';
+import { lockOrgResource, runTransaction } from '../database/transaction.js';
+import { isolateFailure } from '../jobs/isolation.js';
+import { findManagerProblem } from './hierarchy.js';
 import { findMember, listHrAdminIds } from './members.js';
 import { loadMemberProfile } from './profiles.js';
 
@@ -12,7 +14,7 @@ const applyJobChange = async (context, { id: requestId, payload }, { notifiesTar
     const { targetMemberId: memberId, field, newValue } = payload;
     const selectScheduled = () => db('jobChanges').where({ requestId, status: 'scheduled' });
 
-    await lockHierarchy(context);
+    await lockOrgResource(context, 'hierarchy');
     if (!(await selectScheduled().first('requestId'))) {
         return;
     }
@@ -50,6 +52,14 @@ export const scheduleJobChange = async (context, request) => {
     }
 };
 
+const applyJobChangesInOrder = async (services, orgId, requests) => {
+    for (const request of requests) {
+        await runTransaction(services, { orgId, orgLock: 'shared' }, context =>
+            applyJobChange(context, request, { notifiesTarget: true }),
+        );
+    }
+};
+
 export const applyDueJobChanges = async services => {
     const dueRequests = await services
         .db('jobChanges')
@@ -58,9 +68,7 @@ export const applyDueJobChanges = async services => {
         .where('effectiveAt', '<=', services.clock.now())
         .orderBy(['effectiveAt', 'jobChanges.seq'])
         .select('requests.id', 'requests.orgId', 'payload');
-    for (const request of dueRequests) {
-        await runTransaction(services, { orgId: request.orgId, orgLock: 'shared' }, context =>
-            applyJobChange(context, request, { notifiesTarget: true }),
-        );
+    for (const [orgId, requests] of Object.entries(groupBy(dueRequests, request => request.orgId))) {
+        await isolateFailure(services, orgId, () => applyJobChangesInOrder(services, orgId, requests));
     }
 };
