@@ -1,6 +1,6 @@
 import { Refusal } from '@rekan/rules/refusal';
 import { chainSchema, REQUEST_TYPES, requestTypeField } from '@rekan/rules/schemas/requests';
-import { union, without } from 'es-toolkit';
+import { isEqual, union, without } from 'es-toolkit';
 import * as z from 'zod';
 import { defineRoute } from '../http/route.js';
 import { requireMember } from '../people/members.js';
@@ -70,6 +70,7 @@ export const chainRoutes = [
         summary: "Set a request type's approval chain; submitted requests keep their steps",
         access: 'hr_admin',
         input: { params: typeParams, body: chainSchema },
+        orgLock: 'exclusive',
         handle: async context => {
             const {
                 db,
@@ -85,11 +86,13 @@ export const chainRoutes = [
                 .onConflict(['orgId', 'type'])
                 .merge();
             const chain = await loadChain(context);
-            outbox.addAuditEntry('approval_chain.updated', {
-                refId: orgId,
-                before: { steps: previousChain.steps },
-                after: { type, steps: chain.steps },
-            });
+            if (!isEqual(chain.steps, previousChain.steps)) {
+                outbox.addAuditEntry('approval_chain.updated', {
+                    refId: orgId,
+                    before: { steps: previousChain.steps },
+                    after: { type, steps: chain.steps },
+                });
+            }
             return chain;
         },
     }),

@@ -16,18 +16,21 @@ const saveDeputy = async context => {
         toInstant(date, '00:00', caller.schedule.timeZone),
     );
     const period = db.raw('tstzrange(?, ?)', periodBounds);
-    await db('deputies')
-        .insert({ orgId, memberId: actorId, deputyId: deputy.id, startDate, endDate, period })
+    const changedRows = await db('deputies')
+        .insert({ orgId, memberId: actorId, deputyId: deputy.id, startDate, endDate, period }, ['memberId'])
         .onConflict('memberId')
-        .merge();
+        .merge()
+        .whereRaw('(deputies.deputy_id, deputies.period) <> (excluded.deputy_id, excluded.period)');
 
-    const params = { name: caller.member.name, startDate, endDate };
-    outbox.notifyMembers([deputy.id], { kind: 'deputy_named', refId: actorId, params });
-    outbox.addAuditEntry('member.deputy_named', {
-        refId: actorId,
-        memberId: actorId,
-        after: { deputyName: deputy.name, startDate, endDate },
-    });
+    if (changedRows.length > 0) {
+        const params = { name: caller.member.name, startDate, endDate };
+        outbox.notifyMembers([deputy.id], { kind: 'deputy_named', refId: actorId, params });
+        outbox.addAuditEntry('member.deputy_named', {
+            refId: actorId,
+            memberId: actorId,
+            after: { deputyName: deputy.name, startDate, endDate },
+        });
+    }
     return { ...body, name: deputy.name };
 };
 

@@ -61,6 +61,7 @@ export const stepRoutes = [
         access: 'member',
         input: { params: idParams, body: decisionSchema },
         orgLock: 'shared',
+        idempotent: true,
         handle: async context =>
             reloadRequest(context, await decideStep(context, context.params.id, context.body)),
     }),
@@ -85,6 +86,7 @@ export const stepRoutes = [
         access: 'hr_admin',
         input: { params: idParams, body: reassignmentSchema },
         orgLock: 'shared',
+        idempotent: true,
         handle: async context =>
             reloadRequest(context, await reassignStep(context, context.params.id, context.body)),
     }),

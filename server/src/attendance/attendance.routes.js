@@ -12,7 +12,7 @@ import { slicePage } from '../database/pagination.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { loadSelfOrSupervised, lockMember } from '../people/members.js';
 import { recordTap } from './clocking.js';
-import { correctAttendance } from './corrections.js';
+import { correctAttendance, findRepeatedCorrection } from './corrections.js';
 import { sumWeekOvertimeMinutes } from './overtime.js';
 import { listRecords, presentRecord } from './records.js';
 import { loadTodayBoard } from './todayBoard.js';
@@ -77,7 +77,12 @@ export const attendanceRoutes = [
                 body,
             } = context;
             const member = requireFound(await lockMember(context, memberId));
-            const record = await correctAttendance(context, member, { ...body, date });
+            const correction = { ...body, date };
+            const unchangedRecord = await findRepeatedCorrection(context, member, correction);
+            if (unchangedRecord) {
+                return presentRecord(unchangedRecord, now);
+            }
+            const record = await correctAttendance(context, member, correction);
             outbox.notifyMembers([memberId], {
                 kind: 'attendance_corrected',
                 refId: record.id,

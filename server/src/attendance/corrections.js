@@ -1,7 +1,7 @@
 import { evaluateClockIn } from '@rekan/rules/attendance';
 import { resolveCorrectedTimes } from '@rekan/rules/corrections';
 import { getShift } from '@rekan/rules/schedule';
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { getShiftFields, listRecords, saveRecord } from './records.js';
 
 const AUDITED_FIELDS = ['date', 'clockIn', 'clockOut', 'status'];
@@ -36,6 +36,13 @@ const getStatusFields = async ({ db }, member, { shift, record, clockIn }) => {
         ? evaluateClockIn({ shift, graceMinutes: schedule.graceMinutes, clockIn, onLeave })
         : { status: onLeave ? 'on_leave' : 'absent', lateMinutes: 0 };
     return { ...getShiftFields(schedule, shift), ...verdict };
+};
+
+/** Returns the record if it already holds this correction by the actor, as on a retry, else null. */
+export const findRepeatedCorrection = async (context, member, { date, reason, ...times }) => {
+    const { record, clockIn, clockOut } = await planCorrection(context, member, date, times);
+    const fields = { clockIn, clockOut, correctedBy: context.actorId, correctionReason: reason };
+    return record && isEqual(pick(record, Object.keys(fields)), fields) ? record : null;
 };
 
 /** Corrects the record of `date`. `member` must be locked. */

@@ -2,6 +2,7 @@ import { formatMoney } from '@rekan/rules/format';
 import { sumAmounts } from '@rekan/rules/money';
 import { Refusal } from '@rekan/rules/refusal';
 import { keyBy } from 'es-toolkit';
+import { lockOrgResource } from '../database/transaction.js';
 import { insertRecords } from './records.js';
 
 const RECOMPUTE_BALANCES = `
@@ -9,13 +10,13 @@ const RECOMPUTE_BALANCES = `
         select coalesce(sum(amount), 0) from financial_records where advance_id = advance.id and reversed_at is null)
     where id = any(:advanceIds)`;
 
-/** Locks every advance of `memberIds`. One statement in id order keeps concurrent writers from deadlocking. */
-const lockAdvances = ({ db, orgId }, memberIds) =>
+// Row locks would deadlock: a revision locks twice, and an advance created in between breaks their order.
+const lockAdvances = context => lockOrgResource(context, 'advances');
+
+const listAdvances = ({ db, orgId }, memberIds) =>
     db('financialRecords')
         .where({ orgId, kind: 'advance' })
         .whereRaw('member_id = any(?)', [memberIds])
-        .orderBy('id')
-        .forNoKeyUpdate()
         .select('id', 'memberId', 'currency', 'balance');
 
 /**
@@ -26,7 +27,8 @@ export const repayAdvances = async (context, repayments) => {
     if (repayments.length === 0) {
         return [];
     }
-    const advances = await lockAdvances(
+    await lockAdvances(context);
+    const advances = await listAdvances(
         context,
         repayments.map(({ memberId }) => memberId),
     );
@@ -53,10 +55,7 @@ export const repayAdvances = async (context, repayments) => {
 /** Reverses the repayments that `payslips` made, and restores their advances. */
 export const reversePayslipRepayments = async (context, payslips) => {
     const { db, now } = context;
-    await lockAdvances(
-        context,
-        payslips.map(({ memberId }) => memberId),
-    );
+    await lockAdvances(context);
     const deductions = await db('financialRecords')
         .whereRaw('payslip_id = any(?)', [payslips.map(({ id }) => id)])
         .where({ reversedAt: null })

@@ -13,9 +13,9 @@ const insertLeaveDays = prepareQuery(`
     insert into leave_days (org_id, request_id, member_id, leave_type_id, date, portion)
     select :orgId, :requestId, :memberId, :leaveTypeId, unnest(cast(:dates as date[])), :portion`);
 
-const approveLeaveDays = prepareQuery(
-    'update leave_days set approved = true where request_id = :requestId returning *',
-);
+const approveLeaveDays = prepareQuery(`
+    update leave_days set approved = true where request_id = :requestId
+    returning request_id, member_id, leave_type_id, date, portion`);
 
 const RECOUNT_REQUEST_DAYS = `
     update requests set details = details || jsonb_build_object('days',
