@@ -1,25 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { ADVANCE, PDF_BYTES } from '../setup.js';
 import { connectClient } from './support/cluster.js';
-import { openScratchDatabase, readTables, runProgram } from './support/database.js';
+import { copyDatabase, openScratchDatabase, readTables } from './support/database.js';
 import { fillDatabase } from './support/sampleCompany.js';
 
 // Spans three chunks.
 const LARGE_FILE_BYTES = Buffer.concat([PDF_BYTES, randomBytes(1_100_000)]);
-
-const copyDatabase = async (sourceUrl, targetUrl) => {
-    const directory = await mkdtemp(join(tmpdir(), 'rekan-backup-'));
-    const dumpPath = join(directory, 'rekan.dump');
-    await runProgram('pg_dump', ['--format=custom', '--file', dumpPath, sourceUrl]);
-    await runProgram('pg_restore', ['--no-owner', '--single-transaction', '--dbname', targetUrl, dumpPath]);
-    await rm(directory, { recursive: true });
-};
 
 /** Fills a database, copies it to `targetUrl`, and drops it. */
 const restoreFilledDatabase = async targetUrl => {

@@ -36,8 +36,7 @@ test('every signed-in POST route is idempotent or has a stated guarantee', () =>
 });
 
 test("a retry of each form's call returns the first reply and changes no row", async () => {
-    await createSampleCompany(server, async (client, method, path, body, extraHeaders) => {
-        const headers = { ...extraHeaders, ...(method === 'POST' && { 'Idempotency-Key': randomUUID() }) };
+    await createSampleCompany(server, async (client, method, path, body, headers) => {
         const reply = await client.call(method, path, body, headers);
         const tables = await readTables(server.db);
 

@@ -1,4 +1,7 @@
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { dropDatabase } from '../../../../dev/database.js';
 import { createScratchDatabase } from '../../../../test/support/testServer.js';
@@ -19,6 +22,15 @@ export const openScratchDatabase = async () => {
         await dropDatabase(databaseUrl);
     };
     return { databaseUrl, db, drop };
+};
+
+/** Backs `sourceUrl` up with pg_dump, and restores it into the empty database `targetUrl`. */
+export const copyDatabase = async (sourceUrl, targetUrl) => {
+    const directory = await mkdtemp(join(tmpdir(), 'rekan-backup-'));
+    const dumpPath = join(directory, 'rekan.dump');
+    await runProgram('pg_dump', ['--format=custom', '--file', dumpPath, sourceUrl]);
+    await runProgram('pg_restore', ['--no-owner', '--single-transaction', '--dbname', targetUrl, dumpPath]);
+    await rm(directory, { recursive: true });
 };
 
 export const listTableNames = db =>

@@ -88,7 +88,6 @@ const VIOLATION_QUERIES = {
         select org_id from members where role = 'hr_admin' and active and user_id is not null`,
 };
 
-/** Each invariant is one statement, so it also holds while writes are in progress. */
 export const assertInvariants = async db => {
     for (const [invariant, sql] of Object.entries(VIOLATION_QUERIES)) {
         const rows = await db.raw(sql);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { addDaysToDate, getYear } from '@rekan/rules/dates';
 import { getDateInZone } from '@rekan/rules/timeZones';
-import { countBy, difference, range, sumBy, uniq } from 'es-toolkit';
+import { countBy, range, sumBy, uniq } from 'es-toolkit';
 import { ApiError } from '../../../../dev/apiClient.js';
 import { addMember, createCompany, signInAgain } from '../../../../test/support/company.js';
 import { TWO_STEP_CHAIN } from '../../../../test/support/payloads.js';
@@ -12,6 +12,7 @@ import { createRandom } from './random.js';
 
 const CLIENT_COUNT = 10;
 const ACTIONS_PER_CLIENT = 30;
+const MAX_EXTRA_ROUND_COUNT = 5;
 // Low enough that approvals and adjustments reach it.
 const ANNUAL_QUOTA = 4;
 
@@ -120,35 +121,40 @@ const assertBalances = async (db, { orgId, clientsById, leaveType, years }) => {
     }
 };
 
+/** Lets concurrent clients run random actions in a new company, and returns each one's {name, outcome}. */
+const runRound = async (cluster, seed) => {
+    const { db, servers } = cluster;
+    const company = await setUpCompany(servers[0]);
+    const clientRuns = range(CLIENT_COUNT).map(index =>
+        runClient(cluster, company, createRandom(`${seed}/${index}`)),
+    );
+    await Promise.allSettled(clientRuns);
+    // Checked first, because the log has the cause of a 5xx.
+    const errorLines = servers.flatMap(server => server.errorLines);
+    assert.deepEqual(errorLines, []);
+    const results = await Promise.all(clientRuns);
+    await assertInvariants(db);
+    await assertBalances(db, company);
+    return results.flat();
+};
+
+const listUnacceptedActions = results =>
+    uniq(WEIGHTED_ACTIONS.map(action => action.name)).filter(
+        actionName => !results.some(({ name, outcome }) => name === actionName && outcome === 'accepted'),
+    );
+
 /**
- * In each round, concurrent clients run random actions in a new company. Rejects on a 5xx, a violated
- * invariant, or an action that was never accepted. Resolves to the count of each outcome.
+ * Runs `roundCount` rounds, and more until every action has been accepted once. Rejects on a 5xx or a
+ * violated invariant, and resolves to the count of each outcome.
  */
 export const assertRacesKeepInvariants = async (cluster, { seed, roundCount }) => {
-    const { db, servers } = cluster;
     const results = [];
-    for (const roundIndex of range(roundCount)) {
-        const company = await setUpCompany(servers[0]);
-        const clientRuns = range(CLIENT_COUNT).map(clientIndex =>
-            runClient(cluster, company, createRandom(`${seed}/${roundIndex}/${clientIndex}`)),
+    for (let index = 0; index < roundCount || listUnacceptedActions(results).length > 0; index += 1) {
+        assert.ok(
+            index < roundCount + MAX_EXTRA_ROUND_COUNT,
+            `Never accepted: ${listUnacceptedActions(results)}`,
         );
-        await Promise.allSettled(clientRuns);
-        // Checked first, because the log has the cause of a 5xx.
-        assert.deepEqual(
-            servers.flatMap(server => server.errorLines),
-            [],
-        );
-        results.push(...(await Promise.all(clientRuns)).flat());
-        await assertInvariants(db);
-        await assertBalances(db, company);
+        results.push(...(await runRound(cluster, `${seed}/${index}`)));
     }
-    const acceptedNames = results.filter(({ outcome }) => outcome === 'accepted').map(({ name }) => name);
-    assert.deepEqual(
-        difference(
-            WEIGHTED_ACTIONS.map(({ name }) => name),
-            acceptedNames,
-        ),
-        [],
-    );
     return countBy(results, ({ outcome }) => outcome);
 };

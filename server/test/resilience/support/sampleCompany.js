@@ -101,12 +101,17 @@ const sendOnce = (client, ...call) => client.call(...call);
 
 /**
  * Creates a company with one record of each kind on a test server at START_TIME. Each form's call goes
- * through `send(client, method, path, body, headers)`.
+ * through `send(client, method, path, body, headers)`, with the headers that the app sends.
  */
 export const createSampleCompany = async (server, send = sendOnce) => {
     const company = await createCompany(server);
+    const sendWithKey = (client, method, path, body, headers) =>
+        send(client, method, path, body, {
+            ...headers,
+            ...(method === 'POST' && { 'Idempotency-Key': randomUUID() }),
+        });
     for (const writeRecords of [writeSettings, writeAttendance, writeRequests, writeFinance, writeNews]) {
-        await writeRecords(send, company);
+        await writeRecords(sendWithKey, company);
     }
     return company;
 };
