@@ -2,7 +2,6 @@ import { evaluateClockIn, resolveClockTap } from '@rekan/rules/attendance';
 import { Refusal } from '@rekan/rules/refusal';
 import { findNearestShift } from '@rekan/rules/schedule';
 import { DAY_MS, MINUTE_MS } from '@rekan/rules/timeZones';
-import { lockOrg } from '../database/transaction.js';
 import { lockMember } from '../people/members.js';
 import { loadRadiusWaiver } from './radiusWaivers.js';
 import { getAdjacentRange, getShiftFields, listRecords, saveRecord } from './records.js';
@@ -48,13 +47,11 @@ const getClockInFields = async (context, { member, shift, record, tap }) => ({
 
 /** Applies the caller's `tap` ({deviceTime, withinRadius, intent, source}) and returns its record. */
 export const recordTap = async (context, tap) => {
-    const { db, now, orgId, actorId: memberId, outbox } = context;
+    const { db, now, actorId: memberId, outbox } = context;
     const { deviceTime, intent, source } = tap;
     const ageMs = now - deviceTime;
     requirePlausibleTime(ageMs, source);
 
-    // The record depends on the holidays. The route's `orgLock` would also repeat the caller's query.
-    await lockOrg(db, orgId, 'shared');
     const member = await lockMember(context, memberId);
     const shift = findNearestShift(member.schedule, deviceTime);
     const records = await listRecords(db, memberId, getAdjacentRange(shift));

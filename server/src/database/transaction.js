@@ -8,8 +8,8 @@ const ORG_LOCK_QUERIES = {
 
 /**
  * Writes that change who may decide what, or what a leave day costs (people, quotas, holidays), take the
- * organization's lock in "exclusive" `mode`; writes that depend on those take it in "shared" mode.
- * It is always taken before any row lock.
+ * organization's lock in "exclusive" `mode`. Every other write takes it in "shared" mode, since even its
+ * foreign keys lock members' rows. It is always taken before any row lock.
  */
 export const lockOrg = (db, orgId, mode) => ORG_LOCK_QUERIES[mode](db, { orgId });
 
@@ -21,9 +21,9 @@ export const lockOrgResource = ({ db, orgId }, resource) =>
  * Runs `work({db, now, orgId, actorId, outbox})` in one transaction, together with the audit entries,
  * notifications, jobs and events that it adds to the outbox.
  */
-export const runTransaction = (services, { orgId, actorId = null, orgLock }, work) =>
+export const runTransaction = (services, { orgId, actorId = null, orgLock = 'shared' }, work) =>
     services.db.transaction(async db => {
-        if (orgLock) {
+        if (orgId) {
             await lockOrg(db, orgId, orgLock);
         }
         const now = services.clock.now();

@@ -65,6 +65,18 @@ test('two HR admins cannot both step down', async () => {
     assert.deepEqual(outcomes, ['accepted', 'last_hr_admin']);
 });
 
+test('an import of employee numbers does not deadlock with an announcement', async () => {
+    const rows = [employee, manager, hr].map(
+        ({ member }, index) => `${member.name},${member.email},N${index}`,
+    );
+    const sheet = ['Name,Email,Employee No', ...rows].join('\n');
+    const outcomes = await overlapCalls(
+        () => hr.post('/admin/announcements', { title: 'Welcome', body: 'Selamat datang.' }),
+        () => hr.uploadFile(sheet, 'people.csv', '/admin/imports/people?commit=true'),
+    );
+    assert.deepEqual(outcomes, ['accepted', 'accepted']);
+});
+
 test('an advance created during a payslip revision does not deadlock a repayment', async () => {
     const entry = { memberId: employee.id, date: '2027-01-11' };
     const { id: advanceId } = await hr.post('/admin/finance', { ...entry, kind: 'advance', amount: 1000 });
