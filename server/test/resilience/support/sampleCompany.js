@@ -116,9 +116,17 @@ export const createSampleCompany = async (server, send = sendOnce) => {
     return company;
 };
 
-/** Creates the sample company, and the rows that only jobs and password resets write. */
+const importPayslip = ({ hr, manager }) => {
+    const form = new FormData();
+    form.append('columns', JSON.stringify({ B: { target: 'earning' } }));
+    form.append('file', new Blob([`Email,Premi\n${manager.member.email},100`]), 'payroll.csv');
+    return hr.post('/admin/imports/payslips?period=2026-12&commit=true', form);
+};
+
+/** Creates the sample company, and the rows that only imports, jobs and password resets write. */
 export const fillDatabase = async server => {
     const company = await createSampleCompany(server);
+    await importPayslip(company);
     await server.guest.post('/auth/forgot-password', { email: company.manager.member.email });
     server.setTime('2027-01-13 09:00');
     await server.runJob('markAbsences');
