@@ -41,10 +41,13 @@ module.exports = {
     root: true,
     extends: ['eslint:recommended', '@react-native'],
     ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/'],
-    plugins: ['simple-import-sort'],
+    plugins: ['import', 'simple-import-sort'],
+    settings: { 'import/ignore': ['node_modules'] },
     env: { es2022: true },
     rules: {
         curly: 'error',
+        'import/named': 'error',
+        'import/no-duplicates': 'error',
         'simple-import-sort/imports': ['error', { groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']] }],
         'no-restricted-syntax': [
             'error',

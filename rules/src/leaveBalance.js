@@ -91,3 +91,13 @@ export const findLeaveShortage = (account, leaveDays, today) => {
     const days = sumUsedDays(newEntries.filter(entry => entry.year === year));
     return { year, days, remaining: Math.max(0, days - balance.shortfall) };
 };
+
+/** Returns the first date on which `leaveDays` and the taken and pending days of `accounts` exceed one day. */
+export const findOverlappingDate = (accounts, leaveDays) => {
+    const entries = accounts.flatMap(account => [
+        ...account.entries,
+        ...account.pendingDays.map(toTakenEntry),
+    ]);
+    const getOccupiedPortion = date => sumUsedDays(entries.filter(entry => entry.date === date));
+    return leaveDays.find(({ date, portion }) => getOccupiedPortion(date) + portion > 1)?.date;
+};

@@ -49,17 +49,32 @@ const getOffsetMs = (timestamp, timeZone) => {
     return Date.parse(`${date}T${time}:${seconds}Z`) - timestamp;
 };
 
+const computeTimestamp = (date, time, timeZone) => {
+    const wallTimestamp = Date.parse(`${date}T${time}:00Z`);
+    const isValidOffset = offsetMs => getOffsetMs(wallTimestamp - offsetMs, timeZone) === offsetMs;
+    const offsetBefore = getOffsetMs(wallTimestamp - DAY_MS, timeZone);
+    if (isValidOffset(offsetBefore)) {
+        return wallTimestamp - offsetBefore;
+    }
+    const offsetAfter = getOffsetMs(wallTimestamp + DAY_MS, timeZone);
+    return wallTimestamp - (isValidOffset(offsetAfter) ? offsetAfter : offsetBefore);
+};
+
+// A whole company asks for the same few shift boundaries, and Intl is slow.
+const timestampCache = new Map();
+const MAX_CACHED_TIMESTAMPS = 1000;
+
 /**
  * Returns the instant at which `timeZone` shows `date` and `time`. A time inside a daylight-saving
  * gap moves forward by the gap, and a repeated time resolves to its first occurrence.
  */
 export const toInstant = (date, time, timeZone) => {
-    const wallTimestamp = Date.parse(`${date}T${time}:00Z`);
-    const isValidOffset = offsetMs => getOffsetMs(wallTimestamp - offsetMs, timeZone) === offsetMs;
-    const offsetBefore = getOffsetMs(wallTimestamp - DAY_MS, timeZone);
-    if (isValidOffset(offsetBefore)) {
-        return new Date(wallTimestamp - offsetBefore);
+    const key = `${date} ${time} ${timeZone}`;
+    if (timestampCache.size > MAX_CACHED_TIMESTAMPS) {
+        timestampCache.clear();
     }
-    const offsetAfter = getOffsetMs(wallTimestamp + DAY_MS, timeZone);
-    return new Date(wallTimestamp - (isValidOffset(offsetAfter) ? offsetAfter : offsetBefore));
+    if (!timestampCache.has(key)) {
+        timestampCache.set(key, computeTimestamp(date, time, timeZone));
+    }
+    return new Date(timestampCache.get(key));
 };

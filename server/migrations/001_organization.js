@@ -19,6 +19,18 @@ export const up = knex =>
             ${SCHEDULE_COLUMNS}
         );
 
+        -- Both return the row's xmin as its version. They are functions so that they read it after the wait.
+        create function lock_org_shared(org_id uuid) returns text language plpgsql set lock_timeout = '100ms' as $$
+        begin
+            perform pg_advisory_xact_lock_shared(hashtextextended(cast(org_id as text), 0));
+            return (select xmin from organizations where id = org_id);
+        end $$;
+
+        create function lock_org_exclusive(org_id uuid) returns text language sql as $$
+            select pg_advisory_xact_lock(hashtextextended(cast(org_id as text), 0));
+            update organizations set name = name where id = org_id returning cast(xmin as text);
+        $$;
+
         create table workplaces (
             id uuid primary key default gen_random_uuid(),
             org_id uuid not null references organizations,
@@ -40,4 +52,7 @@ export const up = knex =>
         );
     `);
 
-export const down = knex => knex.raw('drop table holidays, workplaces, organizations');
+export const down = knex =>
+    knex.raw(
+        'drop function lock_org_shared, lock_org_exclusive; drop table holidays, workplaces, organizations',
+    );

@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
+import { readFileSync } from 'node:fs';
 import { ApiClient } from '../../dev/apiClient.js';
 
-const MAIN_PATH = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
+const SERVER_DIRECTORY = new URL('../../server/', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', SERVER_DIRECTORY)));
+const NODE_ARGUMENTS = scripts.start.replace('exec node ', '').split(' ');
 const INFO_LINE_PREFIX = '{"level":30,';
 
 /**
@@ -14,7 +16,8 @@ const INFO_LINE_PREFIX = '{"level":30,';
  * - errorLines collects its warnings, errors and standard error.
  */
 export const startServerProcess = async ({ databaseUrl, environment }) => {
-    const child = spawn(process.execPath, [MAIN_PATH], {
+    const child = spawn(process.execPath, NODE_ARGUMENTS, {
+        cwd: SERVER_DIRECTORY,
         stdio: ['ignore', 'pipe', 'pipe'],
         env: {
             ...process.env,

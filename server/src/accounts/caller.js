@@ -11,7 +11,7 @@ const LAST_USE_RESOLUTION_MS = HOUR_MS;
 const ORG_FIELDS = ['id', ...SCHEDULE_FIELDS, 'currency', 'disabledRequestTypes'];
 
 const selectCaller = prepareQuery(`
-    select sessions.id as session_id, sessions.last_used_at,
+    select sessions.id as session_id, sessions.last_used_at, cast(organizations.xmin as text) as org_version,
         ${buildJsonObject('members', MEMBER_FIELDS)} as member,
         ${buildJsonObject('organizations', ORG_FIELDS)} as org,
         ${selectSchedule('members')} as schedule,
@@ -34,8 +34,8 @@ export const getSessionCutoffs = now => ({
 });
 
 /**
- * Returns {sessionId, member, org, schedule, principals, today, isHrAdmin} for a valid `token`, else null.
- * `principals` are the members for whom the caller is deputy now.
+ * Returns {sessionId, member, org, orgVersion, schedule, principals, today, isHrAdmin} for a valid `token`,
+ * else null. `principals` are the members for whom the caller is deputy now.
  */
 export const findCaller = async (db, token, now) => {
     const [row] = await selectCaller(db, { tokenHash: hashSecret(token), now, ...getSessionCutoffs(now) });

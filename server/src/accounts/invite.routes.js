@@ -31,7 +31,7 @@ const verifyInvite = async ({ db, now, services, address, body }) => {
 
 const acceptInvite = ({ services, language, headers, body, prepared }) => {
     const { orgId, memberId, email, passwordHash } = prepared;
-    return runTransaction(services, { orgId, actorId: memberId, orgLock: 'shared' }, async context => {
+    return runTransaction(services, { orgId, actorId: memberId }, async context => {
         const { db, now, outbox } = context;
         requireUsableInvite(await findUnusedInvite(db, body.code).forUpdate('invites'), now);
         await db('invites').where({ memberId }).update({ used: true });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@rekan/rules/timeZones';
 import { buildBulkInsert } from '../database/sql.js';
+import { sendMail } from '../mail/sendMail.js';
 import { generateCode, hashSecret } from './secrets.js';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -19,12 +20,8 @@ export const issueInvites = async ({ db, now, caller, outbox }, members) => {
     }));
     await db.raw(UPSERT_INVITES, { rows: JSON.stringify(rows) });
 
-    for (const { member, code } of invites) {
-        outbox.enqueueMail('sendMail', {
-            recipient: { name: member.name, email: member.email, language: member.language },
-            template: 'invite',
-            params: { code, orgName: caller.org.name },
-        });
+    for (const { code } of invites) {
+        outbox.enqueueMail('sendInviteMail', { code, orgName: caller.org.name });
     }
     return invites;
 };
@@ -33,7 +30,15 @@ export const findUnusedInvite = (db, code) =>
     db('invites')
         .join('members', 'members.id', 'invites.memberId')
         .where({ codeHash: hashSecret(code), used: false })
-        .first('memberId', 'orgId', 'email', 'expiresAt');
+        .first('memberId', 'orgId', 'name', 'email', 'language', 'expiresAt');
+
+/** A code that was replaced, revoked or used while its mail waited in the queue is not sent. */
+export const sendInviteMail = async (services, params) => {
+    const recipient = await findUnusedInvite(services.db, params.code);
+    if (recipient) {
+        await sendMail(services, { recipient, template: 'invite', params });
+    }
+};
 
 export const selectUninvitedMembers = ({ db, orgId }) =>
     db('members')

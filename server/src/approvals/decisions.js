@@ -1,21 +1,21 @@
 import { Refusal } from '@rekan/rules/refusal';
-import { prepareQuery } from '../database/sql.js';
 import { requireFound } from '../http/route.js';
-import { lockMember } from '../people/members.js';
-import { findRequest } from '../requests/requestStore.js';
+import { prepareMemberLock } from '../people/members.js';
+import { prepareRequestQuery } from '../requests/requestStore.js';
 import { canSeeRequest } from '../requests/visibility.js';
 import { findActingIdentity, listStepRecipientIds } from './eligibility.js';
 import { advanceRequest, closeRequest, notifyOutcome, replaceStep } from './progress.js';
 
-const selectStepOwner = prepareQuery(
-    'select request_id, requester_id from approval_steps where org_id = :orgId and id = :stepId',
-);
+const selectStepColumn = column => `(select ${column} from approval_steps where id = :stepId)`;
+
+const selectLockedRequester = prepareMemberLock(selectStepColumn('requester_id'));
+const selectRequestOfStep = prepareRequestQuery(selectStepColumn('request_id'));
 
 /** Locks the step's requester, and returns the current {request, requester, step}. */
-export const lockStep = async (context, stepId) => {
-    const [owner] = await selectStepOwner(context.db, { orgId: context.orgId, stepId });
-    const requester = await lockMember(context, requireFound(owner).requesterId);
-    const request = await findRequest(context, owner.requestId);
+export const lockStep = async ({ db, orgId }, stepId) => {
+    const [requester] = await selectLockedRequester(db, { orgId, stepId });
+    const [request] = await selectRequestOfStep(db, { orgId, stepId });
+    requireFound(requester && request);
     return { request, requester, step: request.steps.find(({ id }) => id === stepId) };
 };
 
@@ -49,13 +49,15 @@ export const decideStep = async (context, stepId, { decision, comment }) => {
         decidedAt: now,
         waitingSince: null,
     });
-    const status =
+    const [recipientIds, status] = await Promise.all([
+        listStepRecipientIds(context, step),
         decision === 'approved'
-            ? await advanceRequest(context, request, requester, steps)
-            : await closeRequest(context, request, steps, 'rejected');
+            ? advanceRequest(context, request, requester, steps)
+            : closeRequest(context, request, steps, 'rejected'),
+    ]);
 
     notifyOutcome(context, request, status);
-    outbox.publishChange(await listStepRecipientIds(context, step), 'request', request.id);
+    outbox.publishChange(recipientIds, 'request', request.id);
     outbox.addAuditEntry(`request.${decision}`, {
         refId: request.id,
         memberId: requester.id,

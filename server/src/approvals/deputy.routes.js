@@ -53,7 +53,6 @@ export const deputyRoutes = [
         summary: "Name a deputy who may decide the caller's steps in a date range",
         access: 'member',
         input: { body: deputySchema },
-        orgLock: 'shared',
         handle: saveDeputy,
     }),
 

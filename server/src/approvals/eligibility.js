@@ -16,30 +16,38 @@ export const findActingIdentity = (caller, step) => {
     );
 };
 
-/**
- * findActingIdentity as SQL: the ids of the waiting steps that the caller may decide.
- * Takes the bindings of getInboxBindings.
- */
-export const INBOX_STEP_IDS_SQL = `
-    select distinct step.id
-    from unnest(cast(:identityIds as uuid[]), cast(:identityRoles as text[])) as identity (id, role)
-    join approval_steps step on step.decision = 'pending'
-        and (step.approver_id = identity.id or (step.org_id = :orgId and step.approver_role = identity.role))
-    where step.waiting_since is not null
-        and not array[step.requester_id, step.excluded_id] && array[identity.id, cast(:memberId as uuid)]`;
+const IDENTITIES_SQL = `
+    select cast(:memberId as uuid) as id, cast(:role as text) as role
+    union all
+    select id, role from deputies join members on members.id = deputies.member_id
+    where deputy_id = :memberId and period @> cast(:now as timestamptz)`;
 
-export const getInboxBindings = caller => ({
-    orgId: caller.org.id,
-    memberId: caller.member.id,
-    identityIds: listIdentities(caller).map(({ id }) => id),
-    identityRoles: listIdentities(caller).map(({ role }) => role),
+const selectWaitingSteps = approverCondition => `
+    select id, seq from approval_steps
+    where ${approverCondition} and decision = 'pending' and waiting_since is not null
+        and not array[requester_id, excluded_id] && array[identity.id, cast(:memberId as uuid)]`;
+
+/** findActingIdentity as SQL: the id and seq of each step that waits for the caller. Takes getInboxBindings. */
+export const INBOX_STEPS_SQL = `
+    select distinct step.* from (${IDENTITIES_SQL}) identity, lateral (
+        ${selectWaitingSteps('approver_id = identity.id')}
+        union all ${selectWaitingSteps('org_id = :orgId and approver_role = identity.role')}
+    ) step`;
+
+export const getInboxBindings = ({ orgId, now, caller: { member } }) => ({
+    orgId,
+    now,
+    memberId: member.id,
+    role: member.role,
 });
 
+// The subqueries hide which binding is null. PostgreSQL would otherwise plan the statement for each call.
 const selectRecipients = prepareQuery(`
     with approvers as (
-        select id from members where id = :approverId
+        select id from members where id = (select cast(:approverId as uuid))
         union all
-        select id from members where org_id = :orgId and role = :approverRole and active and role <> 'employee'
+        select id from members 
+        where org_id = :orgId and role = (select cast(:approverRole as text)) and active and role <> 'employee'
     )
     select id, (select deputy_id from deputies
         where member_id = approvers.id and period @> cast(:now as timestamptz)) as deputy_id

@@ -8,18 +8,17 @@ export const replaceStep = (steps, stepId, fields) =>
 
 const waitForStep = async (context, request, requester, steps, nextStep) => {
     const { now, outbox } = context;
-    await saveProgress(context, request.id, {
+    const progress = {
         status: 'pending',
         currentStep: nextStep.index,
         steps: replaceStep(steps, nextStep.id, { waitingSince: nextStep.waitingSince ?? now }),
-    });
-    if (!nextStep.waitingSince) {
-        outbox.notifyMembers(await listStepRecipientIds(context, nextStep), {
-            kind: 'step_waiting',
-            refId: request.id,
-            params: { name: requester.name, requestType: request.type },
-        });
-    }
+    };
+    const [recipientIds] = await Promise.all([
+        nextStep.waitingSince ? [] : listStepRecipientIds(context, nextStep),
+        saveProgress(context, request.id, progress),
+    ]);
+    const params = { name: requester.name, requestType: request.type };
+    outbox.notifyMembers(recipientIds, { kind: 'step_waiting', refId: request.id, params });
 };
 
 const approveRequest = async (context, request, requester, steps) => {

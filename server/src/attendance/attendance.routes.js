@@ -68,7 +68,6 @@ export const attendanceRoutes = [
         summary: "Correct a member's record",
         access: 'hr_admin',
         input: { params: z.object({ memberId: idField, date: dateField }), body: correctionSchema },
-        orgLock: 'shared',
         handle: async context => {
             const {
                 now,

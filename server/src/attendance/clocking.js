@@ -2,7 +2,7 @@ import { evaluateClockIn, resolveClockTap } from '@rekan/rules/attendance';
 import { Refusal } from '@rekan/rules/refusal';
 import { findNearestShift } from '@rekan/rules/schedule';
 import { DAY_MS, MINUTE_MS } from '@rekan/rules/timeZones';
-import { lockMember } from '../people/members.js';
+import { lockCaller } from '../people/members.js';
 import { loadRadiusWaiver } from './radiusWaivers.js';
 import { getAdjacentRange, getShiftFields, listRecords, saveRecord } from './records.js';
 
@@ -47,12 +47,12 @@ const getClockInFields = async (context, { member, shift, record, tap }) => ({
 
 /** Applies the caller's `tap` ({deviceTime, withinRadius, intent, source}) and returns its record. */
 export const recordTap = async (context, tap) => {
-    const { db, now, actorId: memberId, outbox } = context;
+    const { db, now, actorId: memberId } = context;
     const { deviceTime, intent, source } = tap;
     const ageMs = now - deviceTime;
     requirePlausibleTime(ageMs, source);
 
-    const member = await lockMember(context, memberId);
+    const member = await lockCaller(context);
     const shift = findNearestShift(member.schedule, deviceTime);
     const records = await listRecords(db, memberId, getAdjacentRange(shift));
     const { action, record } = resolveClockTap({ records, shift, deviceTime, intent });
@@ -65,11 +65,6 @@ export const recordTap = async (context, tap) => {
             ? await getClockInFields(context, { member, shift, record, tap })
             : { clockOut: deviceTime, clockOutReceivedAt: now };
     const syncedLate = Boolean(record?.syncedLate) || source === 'queue' || ageMs > CLOCK_TOLERANCE_MS;
-    const savedRecord = await saveRecord(context, { ...record, ...fields, memberId, syncedLate });
-    outbox.addAuditEntry(`attendance.clocked_${action}`, {
-        refId: savedRecord.id,
-        memberId,
-        after: { date: savedRecord.date, [action === 'in' ? 'clockIn' : 'clockOut']: deviceTime },
-    });
-    return savedRecord;
+    // The record holds both times of a tap, so the audit log does not repeat it.
+    return saveRecord(context, { ...record, ...fields, memberId, syncedLate });
 };

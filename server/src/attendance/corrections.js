@@ -14,7 +14,7 @@ export const planCorrection = async ({ db, now }, member, date, times) => {
     const { schedule } = member;
     const shift = getShift(schedule, date);
     const [record] = await listRecords(db, member.id, { startDate: date, endDate: date });
-    const { clockIn = record?.clockIn?.toISOString(), clockOut = record?.clockOut?.toISOString() } = times;
+    const { clockIn = record?.clockIn, clockOut = record?.clockOut } = times;
     return {
         shift,
         record,
@@ -24,7 +24,7 @@ export const planCorrection = async ({ db, now }, member, date, times) => {
 
 const getStatusFields = async ({ db }, member, { shift, record, clockIn }) => {
     // An unchanged clock-in keeps the verdict of the schedule under which it was made.
-    if (clockIn && clockIn.getTime() === record?.clockIn?.getTime()) {
+    if (clockIn && clockIn.toISOString() === record?.clockIn) {
         return {};
     }
     const { schedule } = member;
@@ -41,7 +41,12 @@ const getStatusFields = async ({ db }, member, { shift, record, clockIn }) => {
 /** Returns the record if it already holds this correction by the actor, as on a retry, else null. */
 export const findRepeatedCorrection = async (context, member, { date, reason, ...times }) => {
     const { record, clockIn, clockOut } = await planCorrection(context, member, date, times);
-    const fields = { clockIn, clockOut, correctedBy: context.actorId, correctionReason: reason };
+    const fields = {
+        clockIn: clockIn?.toISOString() ?? null,
+        clockOut: clockOut?.toISOString() ?? null,
+        correctedBy: context.actorId,
+        correctionReason: reason,
+    };
     return record && isEqual(pick(record, Object.keys(fields)), fields) ? record : null;
 };
 

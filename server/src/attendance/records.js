@@ -1,7 +1,7 @@
 import { isClockOutMissing } from '@rekan/rules/attendance';
 import { addDaysToDate } from '@rekan/rules/dates';
 import { toSnakeCase } from '../database/naming.js';
-import { buildColumnList, prepareQuery } from '../database/sql.js';
+import { buildColumnList, buildJsonObject, prepareQuery } from '../database/sql.js';
 
 const EMPTY_RECORD = {
     status: null,
@@ -27,9 +27,12 @@ export const RECORD_FIELDS = ['id', 'memberId', 'date', ...VALUE_FIELDS];
 
 const RECORD_COLUMNS = buildColumnList('attendance_records', RECORD_FIELDS);
 
-const selectRecords = prepareQuery(`
-    select ${RECORD_COLUMNS} from attendance_records
-    where member_id = :memberId and date between :startDate and :endDate order by date`);
+/** The SQL for the records of :memberId from :startDate to :endDate, with their instants as ISO strings. */
+export const RECORDS_SQL = `(
+    select coalesce(json_agg(${buildJsonObject('attendance_records', RECORD_FIELDS)} order by date), '[]')
+    from attendance_records where member_id = :memberId and date between :startDate and :endDate)`;
+
+const selectRecords = prepareQuery(`select ${RECORDS_SQL} as records`);
 
 const upsertRecord = prepareQuery(`
     insert into attendance_records (org_id, member_id, date, ${VALUE_COLUMNS})
@@ -37,8 +40,8 @@ const upsertRecord = prepareQuery(`
     on conflict (member_id, date) do update set ${VALUE_COLUMNS.map(column => `${column} = excluded.${column}`)}
     returning ${RECORD_COLUMNS}`);
 
-export const listRecords = (db, memberId, { startDate, endDate }) =>
-    selectRecords(db, { memberId, startDate, endDate });
+export const listRecords = async (db, memberId, { startDate, endDate }) =>
+    (await selectRecords(db, { memberId, startDate, endDate }))[0].records;
 
 /** Returns the dates whose records can affect a tap that belongs to `shift`. */
 export const getAdjacentRange = shift => ({ startDate: addDaysToDate(shift.date, -1), endDate: shift.date });

@@ -105,7 +105,6 @@ export const billRoutes = [
         summary: 'Authorize or decline a bill',
         access: 'member',
         input: { params: idParams, body: billDecisionSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: decideBill,
     }),
@@ -114,7 +113,6 @@ export const billRoutes = [
         summary: 'Send a bill to an approver',
         access: 'hr_admin',
         input: { body: billSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { db, now, orgId, actorId, outbox, body } = context;

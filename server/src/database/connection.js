@@ -46,7 +46,8 @@ const camelizeResponse = response => {
 export const connectDatabase = ({ databaseUrl, databasePoolSize = 2 }, logger = console) =>
     knex({
         client: 'pg',
-        connection: buildConnectionOptions({ databaseUrl }),
+        // Statements that a transaction starts together then share one round trip.
+        connection: { ...buildConnectionOptions({ databaseUrl }), pipeline: true },
         pool: { min: 0, max: databasePoolSize },
         // Bindings hold personal data and must not reach the log through an error message.
         compileSqlOnError: false,

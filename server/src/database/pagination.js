@@ -14,7 +14,9 @@ export const MEMBER_NAME_ORDER = {
 
 const getKeyValues = (row, ordering) => Object.keys(ordering.keys).map(column => row[column.split('.')[1]]);
 
-export const decodeCursor = (cursor, ordering) => {
+const encodeCursor = keyValues => Buffer.from(JSON.stringify(keyValues)).toString('base64url');
+
+const decodeCursor = (cursor, ordering) => {
     try {
         return z.tuple(Object.values(ordering.keys)).parse(JSON.parse(Buffer.from(cursor, 'base64url')));
     } catch {
@@ -23,12 +25,12 @@ export const decodeCursor = (cursor, ordering) => {
 };
 
 /** Builds {items, nextCursor} from up to `limit` + 1 `rows`. */
-export const buildPage = (rows, { limit }, ordering, presentRow) => {
+const buildPage = (rows, { limit }, ordering, presentRow) => {
     const pageRows = rows.slice(0, limit);
     const nextKeys = rows.length > limit ? getKeyValues(pageRows.at(-1), ordering) : null;
     return {
         items: pageRows.map(({ seq, sortName, ...row }) => (presentRow ? presentRow(row) : row)),
-        nextCursor: nextKeys && Buffer.from(JSON.stringify(nextKeys)).toString('base64url'),
+        nextCursor: nextKeys && encodeCursor(nextKeys),
     };
 };
 
@@ -50,13 +52,27 @@ export const loadPage = async (query, pageQuery, ordering, presentRow) => {
     return buildPage(rows, pageQuery, ordering, presentRow);
 };
 
-const ARRAY_ORDER = { direction: 'asc', keys: { 'array.seq': z.int().min(0) } };
+/** loadPage for a prepared query that returns :rowCount rows whose seq is below :beforeSeq, highest first. */
+export const loadPreparedPage = async ({ db, query }, selectRows, bindings) => {
+    const ordering = orderBySeq('page');
+    const [beforeSeq] = query.cursor ? decodeCursor(query.cursor, ordering) : [Number.MAX_SAFE_INTEGER];
+    return buildPage(
+        await selectRows(db, { ...bindings, beforeSeq, rowCount: query.limit + 1 }),
+        query,
+        ordering,
+    );
+};
+
+const ARRAY_ORDER = { direction: 'asc', keys: { 'array.index': z.int().min(0) } };
 
 /** Pages a short list that is already in memory. */
 export const slicePage = (items, pageQuery) => {
     const [startIndex] = pageQuery.cursor ? decodeCursor(pageQuery.cursor, ARRAY_ORDER) : [0];
-    const rows = items.map((item, index) => ({ ...item, seq: index + 1 }));
-    return buildPage(rows.slice(startIndex), pageQuery, ARRAY_ORDER);
+    const endIndex = startIndex + pageQuery.limit;
+    return {
+        items: items.slice(startIndex, endIndex),
+        nextCursor: items.length > endIndex ? encodeCursor([endIndex]) : null,
+    };
 };
 
 /** Yields every row of the Knex `query` in batches, so that memory use does not grow with the row count. */

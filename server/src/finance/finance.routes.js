@@ -77,7 +77,6 @@ export const financeRoutes = [
         summary: 'Record an advance, a reimbursement or a deduction',
         access: 'hr_admin',
         input: { body: financialEntrySchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { outbox, body } = context;
@@ -92,7 +91,6 @@ export const financeRoutes = [
         summary: 'Mark a reimbursement paid',
         access: 'hr_admin',
         input: { params: idParams },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { db, now, outbox } = context;

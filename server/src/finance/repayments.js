@@ -2,7 +2,7 @@ import { formatMoney } from '@rekan/rules/format';
 import { sumAmounts } from '@rekan/rules/money';
 import { Refusal } from '@rekan/rules/refusal';
 import { keyBy } from 'es-toolkit';
-import { lockOrgResource } from '../database/transaction.js';
+import { lockOrgResource } from '../database/orgLock.js';
 import { insertRecords } from './records.js';
 
 const RECOMPUTE_BALANCES = `

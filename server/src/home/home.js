@@ -2,24 +2,22 @@ import { findCurrentRecord } from '@rekan/rules/attendance';
 import { getYear } from '@rekan/rules/dates';
 import { findNearestShift } from '@rekan/rules/schedule';
 import { getAnnouncementBindings, RECENT_ANNOUNCEMENTS_SQL } from '../announcements/announcements.js';
-import { getInboxBindings, INBOX_STEP_IDS_SQL } from '../approvals/eligibility.js';
+import { getInboxBindings, INBOX_STEPS_SQL } from '../approvals/eligibility.js';
 import { RADIUS_WAIVERS_SQL } from '../attendance/radiusWaivers.js';
-import { getAdjacentRange, presentRecord, RECORD_FIELDS } from '../attendance/records.js';
+import { getAdjacentRange, presentRecord, RECORDS_SQL } from '../attendance/records.js';
 import { IS_ASSIGNED_SQL } from '../bills/bills.js';
-import { buildJsonObject, prepareQuery } from '../database/sql.js';
+import { prepareQuery } from '../database/sql.js';
 import { buildAccounts, presentBalance, selectLeaveData } from '../leave/accounts.js';
 
 const selectHome = prepareQuery(`
     select ${selectLeaveData('member_id = :memberId')},
-        (select coalesce(json_agg(${buildJsonObject('attendance_records', RECORD_FIELDS)} order by date), '[]')
-            from attendance_records where member_id = :memberId and date between :startDate and :endDate
-        ) as records,
+        ${RECORDS_SQL} as records,
         (select coalesce(json_agg(date), '[]') from leave_days
             where member_id = :memberId and date >= :startDate and approved and portion = 1) as leave_dates,
         ${RADIUS_WAIVERS_SQL} as radius_waivers,
         ${RECENT_ANNOUNCEMENTS_SQL} as announcements,
         (select count(*) from requests where member_id = :memberId and status = 'pending') as request_count,
-        (select count(*) from (${INBOX_STEP_IDS_SQL}) inbox) as approval_count,
+        (select count(*) from (${INBOX_STEPS_SQL}) inbox) as approval_count,
         (select count(*) from bills where org_id = :orgId and status = 'pending' and ${IS_ASSIGNED_SQL}) as bill_count,
         (select count(*) from notifications where member_id = :memberId and not read) as unread_count,
         exists (select from members where manager_id = :memberId and active) as is_manager`);
@@ -30,7 +28,7 @@ export const loadHome = async context => {
     const { member, org, schedule, today } = caller;
     const shift = findNearestShift(schedule, now);
     const [row] = await selectHome(db, {
-        ...getInboxBindings(caller),
+        ...getInboxBindings(context),
         ...getAnnouncementBindings(context),
         ...getAdjacentRange(shift),
     });

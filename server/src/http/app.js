@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { LOG_SERIALIZERS } from '../logger.js';
 import { createRouteHandler } from './dispatch.js';
-import { sendError } from './errors.js';
+import { createErrorHandler } from './errors.js';
 
 const disableCaching = (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -12,15 +12,20 @@ const disableCaching = (_request, response, next) => {
 };
 
 export const createApp = (services, routes) => {
+    const { logger } = services;
     const app = express();
     app.set('etag', false);
     app.set('trust proxy', services.settings.trustedProxyCount);
-    app.use(pinoHttp({ logger: services.logger, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
+    if (logger.isLevelEnabled('debug')) {
+        app.use(
+            pinoHttp({ logger, useLevel: 'debug', serializers: LOG_SERIALIZERS, wrapSerializers: false }),
+        );
+    }
     app.use(helmet(), disableCaching);
     for (const route of routes) {
         app[route.method.toLowerCase()](route.path, createRouteHandler(services, route));
     }
     app.use((_request, _response, next) => next(new Refusal('not_found')));
-    app.use(sendError);
+    app.use(createErrorHandler(logger));
     return app;
 };

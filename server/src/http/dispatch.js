@@ -24,7 +24,8 @@ const runCallerTransaction = (context, route, request, work) => {
     const options = { orgId, actorId: caller.member.id, orgLock: route.orgLock };
     return runTransaction(services, options, async transaction => {
         // The caller may have been deactivated or demoted while this request waited for the lock.
-        const currentCaller = route.orgLock ? await authorize(transaction, route, request) : caller;
+        const hasOrgChanged = transaction.orgVersion !== caller.orgVersion;
+        const currentCaller = hasOrgChanged ? await authorize(transaction, route, request) : caller;
         return work({ ...context, ...transaction, caller: currentCaller });
     });
 };

@@ -11,11 +11,11 @@ const toRefusal = error => {
 };
 
 // Express recognizes an error handler by its four parameters.
-export const sendError = (error, request, response, _next) => {
+export const createErrorHandler = logger => (error, request, response, _next) => {
     const refusal = toRefusal(error);
     const clientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!refusal && !clientDisconnected) {
-        request.log.error({ err: error }, 'Request failed');
+        logger.error({ err: error, req: request }, 'Request failed');
     }
     if (response.headersSent) {
         response.destroy();

@@ -10,7 +10,7 @@ const ACCESS_RULES = ['public', 'member', 'hr_admin'];
  * - input: zod schemas as {params, query, headers, body}; {} for a route without input.
  * - upload: {maxBytes}, for a route that takes the multipart field "file".
  * - prepare(context): slow work before the transaction; its result is `context.prepared`.
- * - orgLock: "shared" or "exclusive"; see lockOrg.
+ * - orgLock: "exclusive" where the default, "shared", is not enough; see lockOrg.
  * - idempotent: true to replay the first reply to a repeated Idempotency-Key.
  * - transaction: false for a write that calls `context.runTransaction` itself. Every other signed-in
  *   write runs in one transaction.

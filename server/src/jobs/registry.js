@@ -5,7 +5,7 @@ import { markAbsences } from '../attendance/absences.js';
 import { deleteUnattachedFiles } from '../files/fileStore.js';
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
-import { sendMail } from '../mail/sendMail.js';
+import { sendInviteMail } from '../accounts/invites.js';
 import { sendNotificationMail } from '../notifications/notificationMail.js';
 import { applyDueJobChanges } from '../people/jobChanges.js';
 import { deleteExhaustedJobs, resumeDelayedMail, unlockAbandonedJobs } from './queueMaintenance.js';
@@ -15,7 +15,7 @@ const EVERY_QUARTER_HOUR = '*/15 * * * *';
 const EVERY_HOUR = '7 * * * *';
 
 /** Jobs that a transaction enqueues. Each is called with (services, payload). */
-export const QUEUED_JOBS = { sendMail, sendNotificationMail, sendPasswordResetMail };
+export const QUEUED_JOBS = { sendInviteMail, sendNotificationMail, sendPasswordResetMail };
 
 export const SCHEDULED_JOBS = {
     unlockAbandonedJobs: { cron: EVERY_MINUTE, run: unlockAbandonedJobs },

@@ -47,13 +47,11 @@ export const buildAccounts = ({ leaveTypes, entries = [], pendingDays = [] }, me
 export const loadAccounts = async ({ db, orgId }, member) =>
     buildAccounts((await selectMemberLeaveData(db, { orgId, memberId: member.id }))[0], member);
 
-/** Returns the member's account in `leaveTypeId`, or refuses the input `field` that named the type. */
-export const loadAccount = async (context, member, leaveTypeId, field) => {
-    const account = (await loadAccounts(context, member)).find(
-        ({ leaveType }) => leaveType.id === leaveTypeId,
-    );
+/** Returns the account in `leaveTypeId`, or refuses the input "leaveTypeId". */
+export const getAccount = (accounts, leaveTypeId) => {
+    const account = accounts.find(({ leaveType }) => leaveType.id === leaveTypeId);
     if (!account) {
-        throw new Refusal('unknown_leave_type', { field });
+        throw new Refusal('unknown_leave_type', { field: 'leaveTypeId' });
     }
     return account;
 };

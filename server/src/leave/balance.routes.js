@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { slicePage } from '../database/pagination.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { loadSelfOrSupervised, lockMember, requireMember } from '../people/members.js';
-import { loadAccount, loadAccounts, presentBalance, requireCoveredBalances } from './accounts.js';
+import { getAccount, loadAccounts, presentBalance, requireCoveredBalances } from './accounts.js';
 import { appendLedgerEntries, listStatementLines } from './ledger.js';
 
 const listBalances = async (context, member, year) => {
@@ -53,13 +53,12 @@ export const balanceRoutes = [
         summary: "Add days to, or take days from, a member's quota for a year",
         access: 'hr_admin',
         input: { body: leaveAdjustmentSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { outbox, body } = context;
             const { memberId, leaveTypeId, year, days, reason } = body;
             const member = requireMember(await lockMember(context, memberId), 'memberId');
-            const account = await loadAccount(context, member, leaveTypeId, 'leaveTypeId');
+            const account = getAccount(await loadAccounts(context, member), leaveTypeId);
             if (findPolicy(account.policies, year).annualQuota === null) {
                 throw new Refusal('leave_type_has_no_quota', { field: 'leaveTypeId' });
             }

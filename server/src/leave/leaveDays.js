@@ -5,10 +5,6 @@ import { markOnLeave, unmarkOnLeave } from '../attendance/daysOff.js';
 import { prepareQuery } from '../database/sql.js';
 import { appendLedgerEntries } from './ledger.js';
 
-const selectFullDate = prepareQuery(`
-    select date from leave_days where member_id = :memberId and date = any(:dates)
-    group by date having sum(portion) + :portion > 1 order by date limit 1`);
-
 const insertLeaveDays = prepareQuery(`
     insert into leave_days (org_id, request_id, member_id, leave_type_id, date, portion)
     select :orgId, :requestId, :memberId, :leaveTypeId, unnest(cast(:dates as date[])), :portion`);
@@ -32,16 +28,6 @@ const returnApprovedDays = (context, leaveDays) =>
             .map(day => ({ ...day, year: getYear(day.date), kind: 'returned', days: day.portion })),
     );
 
-/** Returns the first date on which `leaveDays` and the member's other leave exceed one day, or undefined. */
-export const findOverlappingDate = async ({ db }, memberId, leaveDays) => {
-    const [row] = await selectFullDate(db, {
-        memberId,
-        dates: listDatesOf(leaveDays),
-        portion: leaveDays[0].portion,
-    });
-    return row?.date;
-};
-
 export const reserveLeaveDays = ({ db, orgId }, request, leaveDays) =>
     insertLeaveDays(db, {
         orgId,
@@ -54,11 +40,11 @@ export const reserveLeaveDays = ({ db, orgId }, request, leaveDays) =>
 
 export const chargeLeaveDays = async (context, request, member) => {
     const leaveDays = await approveLeaveDays(context.db, { requestId: request.id });
-    await appendLedgerEntries(
-        context,
-        leaveDays.map(day => ({ ...day, ...toTakenEntry(day) })),
-    );
-    await markOnLeave(context, member, listDatesOf(leaveDays));
+    const entries = leaveDays.map(day => ({ ...day, ...toTakenEntry(day) }));
+    await Promise.all([
+        appendLedgerEntries(context, entries),
+        markOnLeave(context, member, listDatesOf(leaveDays)),
+    ]);
 };
 
 /** Frees the dates of a rejected or withdrawn request, and returns its days if they were charged. */

@@ -83,7 +83,6 @@ export const payslipRoutes = [
         summary: 'Publish a payslip',
         access: 'hr_admin',
         input: { body: payslipSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { memberId, period, lines } = context.body;
@@ -98,7 +97,6 @@ export const payslipRoutes = [
         summary: "Replace a payslip's lines, keeping its history",
         access: 'hr_admin',
         input: { params: idParams, body: payslipRevisionSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { params, body } = context;
@@ -113,7 +111,6 @@ export const payslipRoutes = [
         summary: 'Retract a payslip, which frees its period',
         access: 'hr_admin',
         input: { params: idParams, body: payslipRetractionSchema },
-        orgLock: 'shared',
         idempotent: true,
         handle: async context => {
             const { params, body } = context;

@@ -1,6 +1,7 @@
 import { toInstant } from '@rekan/rules/timeZones';
 import { groupBy } from 'es-toolkit';
-import { lockOrgResource, runTransaction } from '../database/transaction.js';
+import { lockOrgResource } from '../database/orgLock.js';
+import { runTransaction } from '../database/transaction.js';
 import { isolateFailure } from '../jobs/isolation.js';
 import { findManagerProblem } from './hierarchy.js';
 import { findMember, listHrAdminIds } from './members.js';
@@ -54,7 +55,7 @@ export const scheduleJobChange = async (context, request) => {
 
 const applyJobChangesInOrder = async (services, orgId, requests) => {
     for (const request of requests) {
-        await runTransaction(services, { orgId, orgLock: 'shared' }, context =>
+        await runTransaction(services, { orgId }, context =>
             applyJobChange(context, request, { notifiesTarget: true }),
         );
     }

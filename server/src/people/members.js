@@ -24,16 +24,20 @@ export const MEMBER_FIELDS = [
     'createdOn',
 ];
 
-const SELECT_MEMBER = `
+const buildMemberSql = idSql => `
     select ${buildColumnList('members', MEMBER_FIELDS)}, ${selectSchedule('members')} as schedule
-    from members where members.org_id = :orgId and members.id = :memberId`;
+    from members where members.org_id = :orgId and members.id = ${idSql}`;
 
-const selectMember = prepareQuery(SELECT_MEMBER);
+const selectMember = prepareQuery(buildMemberSql(':memberId'));
 
 // An advisory lock, because a job change updates its target's row while it holds its requester's lock.
-const selectLockedMember = prepareQuery(`
-    select member.* from (${SELECT_MEMBER}) member,
+export const prepareMemberLock = idSql =>
+    prepareQuery(`
+    select member.* from (${buildMemberSql(idSql)}) member,
         pg_advisory_xact_lock(hashtextextended(cast(member.id as text), 0))`);
+
+const selectLockedMember = prepareMemberLock(':memberId');
+const takeMemberLock = prepareQuery('select pg_advisory_xact_lock(hashtextextended(:memberId, 0))');
 
 export const selectMembers = ({ db, orgId }) =>
     db('members')
@@ -46,6 +50,12 @@ export const findMember = async ({ db, orgId }, memberId) => (await selectMember
 /** Like findMember, and serializes the writes to the member's requests, leave and attendance. */
 export const lockMember = async ({ db, orgId }, memberId) =>
     (await selectLockedMember(db, { orgId, memberId }))[0];
+
+/** lockMember for the caller, whose row and schedule are loaded already. */
+export const lockCaller = async ({ db, caller }) => {
+    await takeMemberLock(db, { memberId: caller.member.id });
+    return { ...caller.member, schedule: caller.schedule };
+};
 
 /** Returns `member`, or refuses the input `field` that named them. */
 export const requireMember = (member, field) => {

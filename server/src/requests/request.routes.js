@@ -4,25 +4,24 @@ import { requestQuery, saveRequestSchema } from '@rekan/rules/schemas/requests';
 import { pick } from 'es-toolkit';
 import * as z from 'zod';
 import { selectOverdueSteps } from '../approvals/reminders.js';
-import { loadPage, orderBySeq } from '../database/pagination.js';
-import { selectMemberName } from '../database/sql.js';
+import { loadPage, loadPreparedPage, orderBySeq } from '../database/pagination.js';
+import { buildColumnList, prepareQuery, selectMemberName } from '../database/sql.js';
 import { defineRoute } from '../http/route.js';
-import { findMember, lockMember } from '../people/members.js';
+import { findMember, lockCaller } from '../people/members.js';
 import { REQUEST_FIELDS } from './requestStore.js';
 import { fileRequest } from './submission.js';
 import { REQUEST_TYPE_MODULES } from './types/index.js';
 import { loadVisibleRequest, presentRequest, reloadRequest } from './visibility.js';
 import { findWithdrawalProblem, withdrawRequest } from './withdrawal.js';
 
-const NEWEST_FIRST = orderBySeq('requests');
-
-const selectRequests = ({ db, query }) =>
-    db('requests')
-        .where(pick(query, ['type', 'status', 'memberId']))
-        .select('seq', ...REQUEST_FIELDS);
+const selectOwnRequests = prepareQuery(`
+    select seq, ${buildColumnList('requests', REQUEST_FIELDS)} from requests
+    where member_id = :memberId and type = coalesce(:type, type) and status = coalesce(:status, status)
+        and seq < :beforeSeq
+    order by seq desc limit :rowCount`);
 
 const lockOwnRequest = async context => {
-    await lockMember(context, context.actorId);
+    await lockCaller(context);
     const request = await loadVisibleRequest(context, context.params.id);
     if (request.memberId !== context.actorId) {
         throw new Refusal('forbidden');
@@ -43,19 +42,20 @@ export const requestRoutes = [
         summary: "List the caller's requests, newest first",
         access: 'member',
         input: { query: requestQuery },
-        handle: context =>
-            loadPage(
-                selectRequests(context).where({ memberId: context.caller.member.id }),
-                context.query,
-                NEWEST_FIRST,
-            ),
+        handle: context => {
+            const { type = null, status = null } = context.query;
+            return loadPreparedPage(context, selectOwnRequests, {
+                memberId: context.caller.member.id,
+                type,
+                status,
+            });
+        },
     }),
 
     defineRoute('POST /requests', {
         summary: 'Submit a request, or save it as a draft',
         access: 'member',
         input: { body: saveRequestSchema },
-        orgLock: 'shared',
         handle: async context => reloadRequest(context, await fileRequest(context, context.body)),
     }),
 
@@ -73,7 +73,6 @@ export const requestRoutes = [
         summary: 'Submit a draft',
         access: 'member',
         input: { params: idParams },
-        orgLock: 'shared',
         handle: async context => {
             const { id, type, payload, status } = await lockOwnRequest(context);
             if (status !== 'draft' && status !== 'pending') {
@@ -87,7 +86,7 @@ export const requestRoutes = [
         summary: 'Withdraw a draft, a pending request, or approved leave that has not started',
         access: 'member',
         input: { params: idParams },
-        orgLock: 'shared',
+        idempotent: true,
         handle: async context => {
             const request = await lockOwnRequest(context);
             const refusalCode = findWithdrawalProblem(request, context.caller.today);
@@ -108,15 +107,16 @@ export const requestRoutes = [
         handle: context => {
             const { db, orgId, query } = context;
             const overdueSteps = selectOverdueSteps(context).whereRaw('request_id = requests.id');
-            const requests = selectRequests(context)
-                .where({ orgId })
+            const requests = db('requests')
+                .where({ orgId, ...pick(query, ['type', 'status', 'memberId']) })
                 .whereNotNull('submittedAt')
+                .select('seq', ...REQUEST_FIELDS)
                 .select(db.raw(`${selectMemberName('requests.member_id')} as member_name`))
                 .select(db.raw('exists ? as overdue', [overdueSteps]));
             if (query.overdue) {
                 requests.where({ status: 'pending' }).whereExists(overdueSteps);
             }
-            return loadPage(requests, query, NEWEST_FIRST);
+            return loadPage(requests, query, orderBySeq('requests'));
         },
     }),
 ];

@@ -15,14 +15,18 @@ export const REQUEST_FIELDS = [
     'updatedAt',
 ];
 
-const selectRequest = prepareQuery(`
+/** Returns findRequest's query for the request of :orgId whose id is `idSql`. */
+export const prepareRequestQuery = idSql =>
+    prepareQuery(`
     select ${buildColumnList('requests', REQUEST_FIELDS)},
         ${selectMemberName('requests.member_id')} as member_name,
         ${STEPS_SQL} as steps,
         (select coalesce(json_agg(${buildJsonObject('files', ['id', 'name', 'mime', 'sizeBytes'])}), '[]')
             from request_attachments join files on files.id = file_id where request_id = requests.id
         ) as attachments
-    from requests where org_id = :orgId and id = :id`);
+    from requests where org_id = :orgId and id = ${idSql}`);
+
+const selectRequest = prepareRequestQuery(':id');
 
 // The conflict clause replaces only the caller's own draft.
 const upsertRequest = prepareQuery(`

@@ -6,7 +6,7 @@ import { compact, isEqual, uniq } from 'es-toolkit';
 import { advanceRequest } from '../approvals/progress.js';
 import { buildSteps } from '../approvals/routing.js';
 import { lockOwnFiles } from '../files/fileStore.js';
-import { lockMember } from '../people/members.js';
+import { lockCaller } from '../people/members.js';
 import { findRequest, saveRequest } from './requestStore.js';
 import { REQUEST_TYPE_MODULES } from './types/index.js';
 
@@ -67,7 +67,7 @@ const requireSameSubmission = ({ actorId }, submitted, { type, payload }) => {
 export const fileRequest = async (context, input) => {
     const { caller, actorId: memberId, language, outbox } = context;
     const { id = randomUUID(), type, draft } = input;
-    const requester = await lockMember(context, memberId);
+    const requester = await lockCaller(context);
     const existingRequest = input.id && (await findRequest(context, id));
     if (existingRequest && existingRequest.status !== 'draft') {
         requireSameSubmission(context, existingRequest, input);
@@ -90,8 +90,11 @@ export const fileRequest = async (context, input) => {
 
     request.details = await validatePayload(context, request, requester);
     await storeRequest(context, request, existingRequest);
-    await typeModule.reserve?.(context, request, requester);
+    const [steps] = await Promise.all([
+        buildSteps(context, request, requester),
+        typeModule.reserve?.(context, request, requester),
+    ]);
     outbox.addAuditEntry('request.submitted', { refId: id, memberId, after: { type } });
-    await advanceRequest(context, request, requester, await buildSteps(context, request, requester));
+    await advanceRequest(context, request, requester, steps);
     return id;
 };

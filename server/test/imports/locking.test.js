@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { waitUntil } from '../../../test/support/waitUntil.js';
-import { lockOrg } from '../../src/database/transaction.js';
+import { lockOrg } from '../../src/database/orgLock.js';
+import { waitForBlockedSessions } from '../resilience/support/database.js';
 import { createOrg, setUpServer } from '../setup.js';
 import { uploadSheet } from './sheets.js';
 
@@ -43,4 +44,16 @@ test('progress is visible while an import is saving, to its organization only', 
         await commit;
     }
     assert.equal(await getProgress(hr), null);
+});
+
+test('writes that wait for an import leave connections for reads', async () => {
+    const hr = await createOrg(server);
+    const importTransaction = await server.db.transaction();
+    await lockOrg(importTransaction, hr.org.id, 'exclusive');
+    const writes = Promise.all(Array.from({ length: 8 }, () => hr.patch('/me', { language: 'id' })));
+    await waitForBlockedSessions(server.db, 1);
+
+    assert.equal((await hr.get('/me')).language, 'en');
+    await importTransaction.commit();
+    assert.equal((await writes).length, 8);
 });

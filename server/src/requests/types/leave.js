@@ -1,17 +1,12 @@
 import { getYear } from '@rekan/rules/dates';
 import { formatDate } from '@rekan/rules/format';
 import { listLeaveDays, sumLeaveDays, sumLeaveDaysByYear } from '@rekan/rules/leave';
-import { computeBalance, findLeaveShortage } from '@rekan/rules/leaveBalance';
+import { computeBalance, findLeaveShortage, findOverlappingDate } from '@rekan/rules/leaveBalance';
 import { Refusal } from '@rekan/rules/refusal';
 import { leavePayloadSchema } from '@rekan/rules/schemas/leave';
 import { getDateInZone } from '@rekan/rules/timeZones';
-import { loadAccount } from '../../leave/accounts.js';
-import {
-    chargeLeaveDays,
-    findOverlappingDate,
-    releaseLeaveDays,
-    reserveLeaveDays,
-} from '../../leave/leaveDays.js';
+import { getAccount, loadAccounts } from '../../leave/accounts.js';
+import { chargeLeaveDays, releaseLeaveDays, reserveLeaveDays } from '../../leave/leaveDays.js';
 import { listOthersAway } from '../../people/away.js';
 
 const getToday = ({ now }, requester) => getDateInZone(now, requester.schedule.timeZone);
@@ -25,7 +20,7 @@ const requireSufficientBalance = (account, leaveDays, today) => {
 };
 
 const loadReservation = async (context, request, requester) => {
-    const account = await loadAccount(context, requester, request.payload.leaveTypeId);
+    const account = getAccount(await loadAccounts(context, requester), request.payload.leaveTypeId);
     return { account, leaveDays: account.pendingDays.filter(day => day.requestId === request.id) };
 };
 
@@ -43,7 +38,8 @@ export const leaveType = {
         if (distantField) {
             throw new Refusal('leave_year_out_of_range', { field: distantField });
         }
-        const account = await loadAccount(context, requester, payload.leaveTypeId, 'leaveTypeId');
+        const accounts = await loadAccounts(context, requester);
+        const account = getAccount(accounts, payload.leaveTypeId);
         if (account.leaveType.requiresAttachment && !payload.attachmentId) {
             throw new Refusal('leave_attachment_required', { field: 'attachmentId' });
         }
@@ -51,7 +47,7 @@ export const leaveType = {
         if (leaveDays.length === 0) {
             throw new Refusal('no_working_days', { field: 'endDate' });
         }
-        const overlappingDate = await findOverlappingDate(context, requester.id, leaveDays);
+        const overlappingDate = findOverlappingDate(accounts, leaveDays);
         if (overlappingDate) {
             const params = { date: formatDate(overlappingDate, context.language) };
             throw new Refusal('leave_overlap', { field: 'startDate', params });
