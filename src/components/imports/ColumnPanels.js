@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { toTextOptions } from '../../utils/text';
 import { ChoiceItem } from '../ChoiceItem';
-import { toTextOptions } from '../form/FormSelect';
 import { Panel } from '../Panel';
 
 const getColumnTitle = ({ heading, letter }, t) => `${heading || t('imports.noHeading')} (${letter})`;
