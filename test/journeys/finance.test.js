@@ -60,3 +60,22 @@ test("a bill goes from HR to its approver, and HR's list follows the decision", 
     await phone.confirm('Authorize');
     await expect(hrPhone.getButton('PLN Authorized')).toBeVisible();
 });
+
+test('HR publishes the final payslip of a deactivated person', async ({ company, openPhone }) => {
+    const { hr, employee } = company;
+    await publishDecember(company);
+    await hr.patch(`/admin/members/${employee.id}`, { active: false });
+    const phone = await openPhone(hr);
+    await phone.openTab('Admin', 'People', 'Eka Lestari', 'Publish payslip', /^Publish$/);
+    await expect(phone.getButton('Share as PDF')).toBeVisible();
+});
+
+test("an amount's first digit can be replaced", async ({ company, openPhone }) => {
+    const phone = await openPhone(company.hr);
+    await phone.openTab('Admin', 'New financial entry');
+    await phone.fillFields({ Amount: '2000000' });
+    for (const key of ['Home', 'Delete', 'Home', '3']) {
+        await phone.getField('Amount').press(key);
+    }
+    await expect(phone.getField('Amount')).toHaveValue('3,000,000');
+});

@@ -53,3 +53,12 @@ test('HR adds a holiday and deletes it', async ({ company, openPhone }) => {
     await phone.confirm('Delete');
     await expect.poll(() => company.hr.listItems('/holidays?year=2027')).toHaveLength(18);
 });
+
+test('a radius typed with a thousands separator is read whole', async ({ company: { hr }, openPhone }) => {
+    const phone = await openPhone(hr, { locale: 'id-ID' });
+    await phone.openTab('Admin', 'Organisasi');
+    await phone.fillFields({ 'Radius (meter)': '' });
+    await phone.getField('Radius (meter)').pressSequentially('1.000');
+    await phone.tap('Simpan');
+    await expect.poll(async () => (await hr.get('/home')).org.radiusM).toBe(1000);
+});

@@ -34,3 +34,14 @@ test('deleting a digit regroups the rest', () => {
 test('an emptied field has no value', () => {
     expect(readAmountText('', '5', 'en').value).toBeNull();
 });
+
+test('deleting the first digit keeps the zeros after it', () => {
+    expect(readAmountText('.050.000', '2.050.000', 'id')).toEqual({ text: '050.000', value: 50_000 });
+});
+
+test.each([
+    ['deleting', '2,000,0', 20_000],
+    ['typing over', '2,000,5', 20_005],
+])('%s a selection does not make a group separator the decimal', (_edit, text, value) => {
+    expect(readAmountText(text, '2,000,000', 'en').value).toBe(value);
+});

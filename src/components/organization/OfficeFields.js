@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { getDevice } from '../../services/device.service';
 import { ActionButton } from '../ActionButton';
 import { FieldRow } from '../form/FieldRow';
-import { FormNumber } from '../form/FormNumber';
+import { FormAmount, FormNumber } from '../form/FormNumber';
 import { Panel } from '../Panel';
 import { PanelBody } from '../PanelBody';
 
@@ -41,8 +41,9 @@ export const OfficeFields = () => {
                     <FormNumber signed name="officeLat" label={t('org.officeLat')} />
                     <FormNumber signed name="officeLng" label={t('org.officeLng')} />
                 </FieldRow>
-                <FormNumber
+                <FormAmount
                     name="radiusM"
+                    currency={null}
                     label={t('org.radiusM')}
                     hint={t('org.radiusHint')}
                     inputMode="numeric"
