@@ -1,24 +1,19 @@
-import { useEffect } from 'react';
-import { draftStorage, removeLocalDraft } from '../services/draft.service';
 import { queryOwnRequests } from '../services/request.service';
-import { useSession } from '../store/sessionStore';
+import { useIsOnline } from './useIsOnline';
+import { useLocalDrafts } from './useLocalDrafts';
 import { usePagedList } from './usePagedList';
 
 /** Returns the server's `list`, and `items` with this phone's drafts first, each with its `localDraft`. */
 export const useOwnRequests = ({ type, status }) => {
-    const session = useSession();
     const list = usePagedList(queryOwnRequests({ type, status }));
-    const drafts = draftStorage.useValue();
+    const drafts = useLocalDrafts(list.items);
+    const isServerReachable = useIsOnline() && !list.isError;
 
-    // A draft is obsolete once the server has it as submitted or withdrawn, from this phone or another.
-    useEffect(() => {
-        list.items
-            .filter(request => request.status !== 'draft' && drafts?.[request.id])
-            .forEach(request => removeLocalDraft(session, request.id));
-    }, [list.items, drafts, session]);
-
-    const serverItems = list.items.filter(request => drafts?.[request.id]?.synced !== false);
-    const localItems = Object.values(drafts ?? {})
+    const serverItems = list.items.filter(
+        ({ id }) => !drafts[id] || (drafts[id].synced && isServerReachable),
+    );
+    const localItems = Object.values(drafts)
+        .filter(draft => !draft.discarded)
         .filter(draft => (!type || draft.type === type) && (!status || status === 'draft'))
         .filter(draft => !serverItems.some(request => request.id === draft.id))
         .sort((first, second) => second.updatedAt - first.updatedAt)

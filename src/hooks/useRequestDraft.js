@@ -4,7 +4,7 @@ import { createContext, useEffect, useEffectEvent, useRef, useState } from 'reac
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 import { getDevice } from '../services/device.service';
-import { discardDraft, saveDraft, storeDraft, submitDraft } from '../services/draft.service';
+import { discardDraft, saveDraft, storeDraft, submitDraft, syncSavedDrafts } from '../services/draft.service';
 import { showErrorToast, showToast } from '../services/toast.service';
 import { useSession } from '../store/sessionStore';
 import { useServerForm } from './useServerForm';
@@ -31,17 +31,25 @@ export const useRequestDraft = (initialDraft, schema) => {
         values: cloneDeep(form.methods.getValues()),
     });
 
+    // The detail screen under a reopened draft would show the server's outdated copy.
+    const closeForm = () => (initialDraft.id ? navigation.popToTop() : navigation.goBack());
+
     const form = useServerForm({
         schema,
         defaultValues: initialDraft.values,
         submit: () => submitDraft(session, getDraft()),
         successText: t('requests.submitted'),
-        onSuccess: request =>
-            request ? navigation.popTo('RequestDetail', { id: request.id }) : navigation.goBack(),
+        onSuccess: request => (request ? navigation.popTo('RequestDetail', { id: request.id }) : closeForm()),
     });
 
     const storeChange = useEffectEvent(() => storeDraft(session, getDraft()).catch(showErrorToast));
     useEffect(() => form.methods.watch(() => storeChange()).unsubscribe, [form.methods]);
+    useEffect(
+        () => () => {
+            syncSavedDrafts(session).catch(showErrorToast);
+        },
+        [session],
+    );
 
     const save = async () => {
         const request = await saveDraft(session, getDraft());

@@ -1,14 +1,18 @@
-// A draft is {id, type, values, files, updatedAt, saved, synced}.
+// A draft is {id, type, values, files, updatedAt, saved, synced, refused, discarded}.
 //
 // `values` has the shape of the type's payload. An attachmentId in it is a key of `files`, whose entry is
 // {name, mime, sizeBytes, uri?, serverId?}: `uri` is the copy on this phone, `serverId` the uploaded one.
 // `saved` means that the user chose "Save draft", after which the draft is also kept on the server.
+// `synced` means that the server has these values, and `refused` that it has refused them.
+// A `discarded` draft is hidden, and stays only until the server's copy has been withdrawn.
 import { omit, pick } from 'es-toolkit';
 import { createMemberStorage } from '../store/memberStorage';
+import { ServerError } from '../utils/errors';
 import { createTaskQueue } from '../utils/taskQueue';
 import { getDevice } from './device.service';
 import { uploadFile } from './file.service';
 import { callServer } from './http.service';
+import { refreshServerData } from './queryClient';
 
 export const draftStorage = createMemberStorage('drafts', {});
 
@@ -46,7 +50,7 @@ export const storeDraft = (session, draft) =>
         const files = { ...draft.files, ...stored?.files };
         return {
             ...drafts,
-            [draft.id]: { ...stored, ...draft, files, updatedAt: Date.now(), synced: false },
+            [draft.id]: { ...stored, ...draft, files, updatedAt: Date.now(), synced: false, refused: false },
         };
     });
 
@@ -121,31 +125,48 @@ export const saveDraft = async (session, draft) => {
     }
 };
 
-const syncDraft = (session, id) =>
-    sendDraft(session, id, true).catch(async error => {
-        // A refused draft is not sent again until it is edited; the user sees the reason on submit.
-        if (error.isRefusal) {
-            await patchDraft(session, id, () => ({ synced: true }));
-        }
-    });
+const withdrawServerCopy = async (session, id) => {
+    // Another phone, or a call whose reply was lost, may have submitted the draft.
+    const request = await callServer('GET', `/requests/${id}`, { session });
+    if (request.status === 'draft') {
+        await callServer('POST', `/requests/${id}/withdraw`, { session });
+    }
+    await removeLocalDraft(session, id);
+};
 
+/** Resolves to false if the server gave no verdict. */
+const syncDraft = async (session, { id, discarded }) => {
+    try {
+        await (discarded ? withdrawServerCopy(session, id) : sendDraft(session, id, true));
+    } catch (error) {
+        if (error instanceof ServerError && !error.isRefusal) {
+            return false;
+        }
+        // A refused draft is not sent again until it is edited; the user sees the reason on submit.
+        await (discarded
+            ? removeLocalDraft(session, id)
+            : patchDraft(session, id, () => ({ refused: true })));
+    }
+    return true;
+};
+
+/** Stops at the first draft that gets no verdict, so that a submission does not wait behind a timeout for each. */
 export const syncSavedDrafts = session =>
     enqueueTransfer(async () => {
-        for (const { id, saved, synced } of Object.values(await draftStorage.read(session))) {
-            if (saved && !synced) {
-                await syncDraft(session, id);
+        const drafts = Object.values(await draftStorage.read(session));
+        for (const draft of drafts.filter(({ saved, synced, refused }) => saved && !synced && !refused)) {
+            if (!(await syncDraft(session, draft))) {
+                return;
             }
+            refreshServerData();
         }
     });
 
-export const discardDraft = (session, { id, saved }) =>
-    enqueueTransfer(async () => {
-        if (saved || (await findDraft(session, id))?.saved) {
-            await callServer('POST', `/requests/${id}/withdraw`, { session }).catch(error => {
-                if (!error.isRefusal) {
-                    throw error;
-                }
-            });
-        }
-        await removeLocalDraft(session, id);
-    });
+/** Works offline: syncSavedDrafts withdraws the server's copy of a saved draft. */
+export const discardDraft = async (session, draft) => {
+    if (draft.saved || (await findDraft(session, draft.id))?.saved) {
+        await storeDraft(session, { ...draft, discarded: true });
+    } else {
+        await enqueueTransfer(() => removeLocalDraft(session, draft.id));
+    }
+};

@@ -4,6 +4,7 @@
  */
 import { installDevice } from '../../src/services/device.service';
 import {
+    discardDraft,
     draftStorage,
     saveDraft,
     storeDraft,
@@ -75,4 +76,31 @@ test('a form that was only typed in stays on the phone', async () => {
     await storeDraft(session, DRAFT);
     await syncSavedDrafts(session);
     expect(server.calls).toEqual([]);
+});
+
+test('an edit that the server refuses stays unsynced, and is sent once', async () => {
+    await storeDraft(session, { ...DRAFT, saved: true });
+    server.replies.push({ status: 422, body: { code: 'request_type_disabled' } });
+    await syncSavedDrafts(session);
+    await syncSavedDrafts(session);
+    expect((await draftStorage.read(session))[DRAFT.id].synced).toBe(false);
+    expect(server.calls).toHaveLength(1);
+});
+
+test('a sync stops at the first draft that gets no reply', async () => {
+    await storeDraft(session, { ...DRAFT, saved: true });
+    await storeDraft(session, { ...DRAFT, id: 'draft-2', saved: true });
+    await syncSavedDrafts(session);
+    expect(server.calls).toHaveLength(1);
+});
+
+test.each([
+    ['was submitted meanwhile', SUBMITTED],
+    ['never reached the server', { status: 404, body: { code: 'not_found' } }],
+])('a discarded draft that %s is removed without a withdrawal', async (_description, reply) => {
+    await discardDraft(session, { ...DRAFT, saved: true });
+    server.replies.push(reply);
+    await syncSavedDrafts(session);
+    expect(server.calls.map(({ path }) => path)).toEqual(['/requests/draft-1']);
+    expect(await draftStorage.read(session)).toEqual({});
 });

@@ -2,16 +2,23 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
 import { joinDetails } from '../../utils/text';
 import { PanelItem } from '../PanelItem';
-import { getRequestTitle, REQUEST_TYPE_VIEWS } from './types';
+import { getRequestTitle, isKnownType, REQUEST_TYPE_VIEWS } from './types';
+
+const describeRequest = (request, home, format) => {
+    const { t, formatInstant } = format;
+    if (!isKnownType(request.type)) {
+        return { icon: 'update', title: t('requests.needsUpdate'), summary: [] };
+    }
+    const { icon, summarize } = REQUEST_TYPE_VIEWS[request.type];
+    const summary = request.submittedAt
+        ? summarize(request, format)
+        : [t('requests.edited', { time: formatInstant(request.updatedAt) })];
+    return { icon, title: getRequestTitle(request, home, t), summary };
+};
 
 /** A request in a list. One that has a `memberName` leads with that person. Further props go to the PanelItem. */
 export const RequestItem = ({ request, ...itemProps }) => {
-    const format = useFormat();
-    const { icon, summarize } = REQUEST_TYPE_VIEWS[request.type];
-    const title = getRequestTitle(request, useHome(), format.t);
-    const summary = request.submittedAt
-        ? summarize(request, format)
-        : [format.t('requests.edited', { time: format.formatInstant(request.updatedAt) })];
+    const { icon, title, summary } = describeRequest(request, useHome(), useFormat());
     const texts = request.memberName
         ? {
               personName: request.memberName,

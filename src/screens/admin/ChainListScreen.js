@@ -1,6 +1,6 @@
 import { LinkItem } from '../../components/LinkItem';
 import { ListPage } from '../../components/ListPage';
-import { REQUEST_TYPE_VIEWS } from '../../components/requests/types';
+import { isKnownType, REQUEST_TYPE_VIEWS } from '../../components/requests/types';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedList } from '../../hooks/usePagedList';
 import { queryChains } from '../../services/approval.service';
@@ -8,6 +8,7 @@ import { describeChain } from '../../utils/chainText';
 
 export const ChainListScreen = () => {
     const format = useFormat();
+    const list = usePagedList(queryChains());
     const renderChain = chain => (
         <LinkItem
             icon={REQUEST_TYPE_VIEWS[chain.type].icon}
@@ -19,6 +20,11 @@ export const ChainListScreen = () => {
         />
     );
     return (
-        <ListPage list={usePagedList(queryChains())} getKey={chain => chain.type} renderItem={renderChain} />
+        <ListPage
+            list={list}
+            items={list.items.filter(chain => isKnownType(chain.type))}
+            getKey={chain => chain.type}
+            renderItem={renderChain}
+        />
     );
 };

@@ -10,15 +10,18 @@ import { RequestDecision } from '../../components/requests/RequestDecision';
 import { RequestTimeline } from '../../components/requests/RequestTimeline';
 import {
     getRequestTitle,
+    isKnownType,
     listFileableTypes,
     REQUEST_TYPE_VIEWS,
     withDraftDetails,
 } from '../../components/requests/types';
+import { StateMessage } from '../../components/StateMessage';
 import { StatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
+import { useLocalDrafts } from '../../hooks/useLocalDrafts';
 import { useServerData } from '../../hooks/useServerData';
-import { copyToDraft, draftStorage } from '../../services/draft.service';
+import { copyToDraft } from '../../services/draft.service';
 import { queryRequest } from '../../services/request.service';
 
 const RequestContent = ({ request }) => {
@@ -60,7 +63,12 @@ export const RequestDetailScreen = ({ route, navigation }) => {
     const { t } = useFormat();
     const home = useHome();
     const { id } = route.params;
-    const localDraft = draftStorage.useValue()?.[id];
+    const query = useServerData(queryRequest(id));
+    const localDraft = useLocalDrafts(query.data ? [query.data] : [])[id];
+
+    if (query.data && !isKnownType(query.data.type)) {
+        return <StateMessage icon="update" title={t('requests.needsUpdate')} />;
+    }
 
     const renderFooter = request => {
         if (request.decidableStepId) {
@@ -91,7 +99,7 @@ export const RequestDetailScreen = ({ route, navigation }) => {
     };
 
     return (
-        <DetailPage query={useServerData(queryRequest(id))} renderFooter={renderFooter}>
+        <DetailPage query={query} renderFooter={renderFooter}>
             {request => <RequestContent key={request.id} request={request} />}
         </DetailPage>
     );

@@ -31,6 +31,9 @@ export const REQUEST_TYPE_VIEWS = {
     job_change: jobChangeType,
 };
 
+/** A newer server may send a type that this version of the app has no view for. */
+export const isKnownType = type => type in REQUEST_TYPE_VIEWS;
+
 export const getRequestTitle = (request, home, t) =>
     (request.payload && REQUEST_TYPE_VIEWS[request.type].getTitle?.(request, home)) ||
     t(`requests.types.${request.type}`);

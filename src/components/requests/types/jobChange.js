@@ -2,11 +2,15 @@ import { JOB_FIELDS, jobChangePayloadSchema } from '@rekan/rules/schemas/payload
 import { APPROVING_ROLES } from '@rekan/rules/schemas/people';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { usePersonName } from '../../../hooks/usePersonName';
 import { toTextOptions } from '../../../utils/text';
 import { FormDate } from '../../form/FormDate';
 import { FormInput } from '../../form/FormInput';
 import { FormPerson } from '../../form/FormPerson';
 import { FormSelect } from '../../form/FormSelect';
+
+// The server adds names to `details` on submit, so a draft has only ids.
+const PersonName = ({ id }) => usePersonName(id);
 
 const JobChangeFields = () => {
     const { t } = useTranslation();
@@ -40,7 +44,7 @@ export const jobChangeType = {
     }),
     summarize: ({ payload, details }, { t }) => [details.targetName, t(`people.${payload.field}`)],
     listFacts: ({ payload, details, insights }, { t, formatDate }) => [
-        [t('people.employee'), details.targetName],
+        [t('people.employee'), details.targetName ?? <PersonName id={payload.targetMemberId} />],
         [t('requests.jobChange.field'), t(`people.${payload.field}`)],
         [
             t('requests.jobChange.oldValue'),
@@ -48,7 +52,9 @@ export const jobChangeType = {
         ],
         [
             t('requests.jobChange.newValue'),
-            payload.field === 'manager' ? details.newManagerName : payload.newValue,
+            payload.field === 'manager'
+                ? (details.newManagerName ?? <PersonName id={payload.newValue} />)
+                : payload.newValue,
         ],
         [t('requests.jobChange.effectiveDate'), formatDate(payload.effectiveDate)],
         [

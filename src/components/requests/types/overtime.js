@@ -55,6 +55,7 @@ export const overtimeType = {
         endTime: null,
         reason: '',
     }),
+    estimateDetails: payload => ({ minutes: countOvertimeMinutes(payload) }),
     summarize: ({ payload, details }, format) => [
         format.formatDate(payload.date),
         format.formatDuration(details.minutes),
