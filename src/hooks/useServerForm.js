@@ -19,6 +19,13 @@ const showFieldErrors = (form, error) => {
     return entries.length > 0 ? entries.find(entry => !isInForm(entry))?.[1] : describeError(error);
 };
 
+const revalidateInvalidFields = form => {
+    const invalidNames = Object.keys(form.getValues()).filter(name => form.getFieldState(name).invalid);
+    if (invalidNames.length > 0) {
+        form.trigger(invalidNames);
+    }
+};
+
 /**
  * A react-hook-form form that validates with the zod `schema` and passes the parsed values to `submit`.
  * Returns {methods, submit, complete, failure, isCompleted} for FormPage and FormDialog: `complete(action)`
@@ -33,6 +40,9 @@ export const useServerForm = ({ schema, defaultValues, submit, successText, onSu
     const [failure, setFailure] = useState(null);
     const [completion, setCompletion] = useState(null);
     const isRunning = useRef(false);
+
+    // react-hook-form revalidates only the changed field, but an error can depend on others.
+    useEffect(() => methods.watch(() => revalidateInvalidFields(methods)).unsubscribe, [methods]);
 
     // Navigation waits for this render, in which the form no longer guards against leaving.
     const handleCompletion = useEffectEvent(result => onSuccess?.(result));

@@ -126,3 +126,15 @@ test('a job change shows HR the old value and takes effect', async ({
     await hrPhone.tap(/^Approve$/);
     await expect.poll(async () => (await employee.get('/me')).position).toBe('Senior Accountant');
 });
+
+test('an error goes when another field corrects it', async ({ company, openPhone }) => {
+    const phone = await openPhone(company.employee);
+    await phone.openTab('Requests', 'New request', 'Overtime');
+    await phone.pickDateTime('End time', '22:00');
+    await phone.fillFields({ Reason: 'Stock count' });
+    await phone.tap('Submit');
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+    await phone.pickDateTime('Start time', '19:00');
+    await expect(phone.getButton('Start time: 19:00')).toBeVisible();
+    await expect(phone.page.getByRole('alert')).toBeHidden();
+});
