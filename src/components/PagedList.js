@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { CORNER_RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
-import { QueryPlaceholder, RefreshFailure, Spinner } from './QueryState';
+import { QueryPlaceholder, RefreshFailure } from './QueryState';
 import { StateMessage } from './StateMessage';
 
 // FlashList would otherwise keep a row that is added at the top above the viewport.
@@ -30,6 +30,7 @@ export const PagedList = ({ list, items = list.items, renderItem, getKey = getIt
     const colors = useColors();
     const pullToRefresh = usePullToRefresh();
     const loadMore = useLoadMore(list);
+    const lacksRows = !list.data || list.isFetchingNextPage || (list.hasNextPage && list.isError);
 
     const renderRow = ({ item, index }) => (
         <View
@@ -65,9 +66,7 @@ export const PagedList = ({ list, items = list.items, renderItem, getKey = getIt
                 </View>
             }
             ListEmptyComponent={list.data && empty ? <StateMessage {...empty} /> : null}
-            ListFooterComponent={
-                list.data ? list.isFetchingNextPage ? <Spinner /> : null : <QueryPlaceholder query={list} />
-            }
+            ListFooterComponent={lacksRows ? <QueryPlaceholder query={list} /> : null}
         />
     );
 };

@@ -6,10 +6,9 @@ import { runQuery } from '../services/http.service';
 /** Loads a service's list `query` page by page. Returns TanStack's result with `items` and `firstPage`. */
 export const usePagedList = ({ path, params }) => {
     const {
-        data,
+        data: cachedData,
         error,
         isError,
-        isPending,
         hasNextPage,
         isFetching,
         isFetchingNextPage,
@@ -22,6 +21,8 @@ export const usePagedList = ({ path, params }) => {
         getNextPageParam: lastPage => lastPage.nextCursor,
         subscribed: useIsFocused(),
     });
+    // A refusal means that the user may no longer see the rows that were loaded before.
+    const data = error?.isRefusal ? undefined : cachedData;
     const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
     const canLoadMore = hasNextPage && !isFetching && !isError;
 
@@ -31,9 +32,9 @@ export const usePagedList = ({ path, params }) => {
         data,
         error,
         isError,
-        isPending,
         isFetching,
         isFetchingNextPage,
+        hasNextPage,
         canLoadMore,
         fetchNextPage,
         refetch,

@@ -112,3 +112,20 @@ test('a draft saved offline reaches the server later, unsubmitted', async ({
         .poll(() => employee.listItems('/requests'))
         .toMatchObject([{ status: 'draft', payload: { destination: 'Bandung' } }]);
 });
+
+test('a next page that fails offers Retry at the end of the list', async ({
+    company: { employee },
+    openPhone,
+}) => {
+    const phone = await openPhone(employee);
+    const firstPage = await employee.get('/colleagues?limit=1');
+    await phone.context.route('**/api/colleagues', route => route.fulfill({ json: firstPage }));
+    await phone.context.route(/cursor=/, route => route.fulfill({ status: 503 }));
+    await phone.openTab('More', 'Directory');
+    await expect(phone.getText('This could not be loaded')).toBeVisible();
+    await expect(phone.getButton('Eka Lestari')).toBeVisible();
+
+    await phone.context.unroute(/cursor=/);
+    await phone.tap('Retry');
+    await expect(phone.getButton('Maman Suherman')).toBeVisible();
+});

@@ -62,3 +62,33 @@ test('a long list loads its next page at the end', async ({ server, company: { h
         await expect(phone.getButton('Zainal 219')).toBeVisible({ timeout: 500 });
     }).toPass();
 });
+
+test("a demoted HR admin's open list stops showing other people's records", async ({
+    company: { hr, employee },
+    openPhone,
+}) => {
+    const secondAdmin = await addMember(hr, 'Putu Wijaya', { role: 'hr_admin' });
+    await hr.post('/admin/finance', {
+        memberId: employee.id,
+        kind: 'advance',
+        amount: 900,
+        repaymentMonths: 3,
+        date: '2027-01-04',
+    });
+    const phone = await openPhone(secondAdmin);
+    await phone.streamReady;
+    await phone.openTab('Admin', 'Who owes what');
+    await expect(phone.getButton('Eka Lestari')).toBeVisible();
+    await hr.patch(`/admin/members/${secondAdmin.id}`, { role: 'employee' });
+    await expect(phone.getButton('Eka Lestari')).toBeHidden();
+});
+
+test('an HR admin who demotes themselves returns to Home', async ({ company: { hr }, openPhone }) => {
+    await addMember(hr, 'Putu Wijaya', { role: 'hr_admin' });
+    const phone = await openPhone(hr);
+    await phone.openTab('Admin', 'People', 'Hana Pratiwi', 'Edit details');
+    await phone.selectOption('Role', 'Employee');
+    await phone.tap('Save');
+    await expect(phone.getButton('Clock in')).toBeVisible();
+    await expect(phone.getTab('Admin')).toBeHidden();
+});

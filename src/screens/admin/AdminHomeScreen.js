@@ -6,7 +6,7 @@ import { AttentionPanel } from '../../components/organization/AttentionPanel';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { PersonLinkItem } from '../../components/people/PersonLinkItem';
-import { QueryPlaceholder } from '../../components/QueryState';
+import { QueryPlaceholder, RefreshFailure } from '../../components/QueryState';
 import { useServerData } from '../../hooks/useServerData';
 import { queryTodayBoard } from '../../services/attendanceRecord.service';
 
@@ -16,11 +16,12 @@ export const AdminHomeScreen = ({ navigation }) => {
     return (
         <Page>
             <OfflineBanner />
+            <RefreshFailure query={board} />
             <Panel
                 title={t('home.today')}
                 link={{ label: t('screens.TodayBoard'), onPress: () => navigation.navigate('TodayBoard') }}
             >
-                {board.isError ? (
+                {board.isError && !board.data ? (
                     <QueryPlaceholder query={board} />
                 ) : (
                     <BoardFigures counts={board.data?.counts} />
