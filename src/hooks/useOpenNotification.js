@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { markNotificationRead } from '../services/notificationFeed.service';
 import { refreshServerData } from '../services/queryClient';
@@ -10,25 +10,29 @@ const DETAIL_SCREENS = {
     bill: 'BillDetail',
     document: 'DocumentViewer',
     announcement: 'AnnouncementDetail',
-    member: 'MyProfile',
-    clock_reminder: 'Clock',
 };
 
-/** Returns the arguments of `navigate` that open the notification's record. */
-const getDestination = ({ kind, refType, refId, params }) => {
+/** Returns the action that opens the notification's record. `navigate` would replace a record that is open. */
+const createOpenAction = ({ kind, refType, refId, params }) => {
     if (kind === 'payslip_retracted') {
-        return ['PayslipList'];
+        return CommonActions.navigate('PayslipList');
     }
     switch (refType) {
         case 'attendance':
-            return ['AttendanceMonth', { date: params.date }];
+            return StackActions.push('AttendanceMonth', { date: params.date });
         case 'leave_balance':
-            return ['LeaveLedger', { leaveTypeId: refId, year: params.year }];
+            return StackActions.push('LeaveLedger', { leaveTypeId: refId, year: params.year });
         case 'deputy':
-            return ['Tabs', { screen: 'Home' }, { pop: true }];
+            return StackActions.popTo('Tabs', { screen: 'Home' });
+        case 'member':
+            return CommonActions.navigate('MyProfile');
+        case 'clock_reminder':
+            return CommonActions.navigate('Clock');
         default:
             // A newer server may send a kind that this version of the app has no screen for.
-            return [DETAIL_SCREENS[refType] ?? 'NotificationList', { id: refId }];
+            return refType in DETAIL_SCREENS
+                ? StackActions.push(DETAIL_SCREENS[refType], { id: refId })
+                : CommonActions.navigate('NotificationList');
     }
 };
 
@@ -36,7 +40,7 @@ export const useOpenNotification = () => {
     const navigation = useNavigation();
     return useCallback(
         notification => {
-            navigation.navigate(...getDestination(notification));
+            navigation.dispatch(createOpenAction(notification));
             if (notification.read === false) {
                 // If this fails the notification stays unread, which needs no message.
                 markNotificationRead(notification.id).then(refreshServerData, () => {});

@@ -51,3 +51,40 @@ test('HR finds an overdue request and reassigns it', async ({
     await phone.confirm('Reassign');
     await expect.poll(() => officer.listItems('/steps')).toHaveLength(1);
 });
+
+test("a slow approval's reply leaves the next screen open", async ({
+    company: { manager, employee },
+    openPhone,
+}) => {
+    await employee.submitRequest('overtime', OVERTIME);
+    const phone = await openPhone(manager);
+    await phone.openTab('Approvals', 'Eka Lestari');
+    const heldRoutes = [];
+    await phone.context.route('**/decision', route => heldRoutes.push(route));
+    await phone.tap(/^Approve$/);
+    await phone.goBack();
+    await phone.tap('My deputy');
+
+    await expect.poll(() => heldRoutes.length).toBe(1);
+    await heldRoutes[0].continue();
+    await expect(phone.getText(/^You approved/)).toBeVisible();
+    await expect(phone.getButton('Deputy:')).toBeVisible();
+});
+
+test('a request type from a newer server asks for an update', async ({
+    company: { manager, employee },
+    openPhone,
+}) => {
+    await employee.submitRequest('overtime', OVERTIME);
+    const phone = await openPhone(manager);
+    const inbox = await manager.get('/steps');
+    const request = await manager.get(`/requests/${inbox.items[0].requestId}`);
+    await phone.context.route('**/api/steps', route =>
+        route.fulfill({ json: { ...inbox, items: [{ ...inbox.items[0], type: 'training' }] } }),
+    );
+    await phone.context.route(`**/api/requests/${request.id}`, route =>
+        route.fulfill({ json: { ...request, type: 'training' } }),
+    );
+    await phone.openTab('Approvals', 'Eka Lestari');
+    await expect(phone.getText('Update Rekan to open this request')).toBeVisible();
+});

@@ -55,3 +55,18 @@ test("a department's announcement appears on its members' open Home", async ({
     await phone.tap('Audit week');
     await expect(phone.getText('The auditors arrive on <b>Monday</b>.')).toBeVisible();
 });
+
+test('Back from a tapped banner returns to the request that was open', async ({
+    company: { manager, employee },
+    openPhone,
+}) => {
+    await employee.submitRequest('overtime', OVERTIME);
+    const phone = await openPhone(manager);
+    await phone.streamReady;
+    await phone.openTab('Approvals', 'Eka Lestari');
+    await employee.submitRequest('overtime', { ...OVERTIME, date: '2027-01-13', reason: 'Audit' });
+    await phone.page.getByRole('status').click();
+    await expect(phone.getText('Audit')).toBeVisible();
+    await phone.goBack();
+    await expect(phone.getText('Stock count')).toBeVisible();
+});

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { decisionSchema } from '@rekan/rules/schemas/requests';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDialog } from '../../hooks/useDialog';
 import { decideStep } from '../../services/approval.service';
 import { DecisionButtons } from '../DecisionButtons';
@@ -11,7 +11,7 @@ import { PanelItem } from '../PanelItem';
 
 const CommentedDecisionDialog = ({ dialog, stepId, decision }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     return (
         <FormDialog
             dialog={dialog}
@@ -22,7 +22,7 @@ const CommentedDecisionDialog = ({ dialog, stepId, decision }) => {
             defaultValues={{ decision, comment: '' }}
             submit={values => decideStep(stepId, values)}
             successText={t(`approvals.done.${decision}`)}
-            onSuccess={() => navigation.goBack()}
+            onSuccess={closeScreen}
         >
             <FormInput multiline name="comment" label={t('approvals.comment')} />
         </FormDialog>
@@ -31,11 +31,11 @@ const CommentedDecisionDialog = ({ dialog, stepId, decision }) => {
 
 export const RequestDecision = ({ stepId }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const rejectionDialog = useDialog();
     const approval = useAction(() => decideStep(stepId, { decision: 'approved' }), {
         successText: t('approvals.done.approved'),
-        onSuccess: () => navigation.goBack(),
+        onSuccess: closeScreen,
     });
     return (
         <>
