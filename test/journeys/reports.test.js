@@ -63,3 +63,9 @@ test('the shared people list imports back unchanged', async ({ company, openPhon
     await phone.chooseFile('Choose a file', createSheetFile('people.xlsx', workbook));
     await expect(phone.getText('This file changes nothing.')).toBeVisible();
 });
+
+test("a person opened from the leave report shows the report's year", async ({ company, openPhone }) => {
+    const phone = await openPhone(company.hr);
+    await phone.openTab('Admin', 'Reports', 'Leave', 'Next', 'Eka Lestari', 'Annual leave');
+    await expect(phone.getText('Eka Lestari · 2028')).toBeVisible();
+});

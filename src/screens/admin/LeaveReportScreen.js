@@ -28,7 +28,7 @@ export const LeaveReportScreen = ({ route }) => {
                 .map(describeBalance)
                 .join('\n')}
             screen="LeaveBalances"
-            params={{ member: { id, name } }}
+            params={{ member: { id, name }, year: filters.year }}
         />
     );
 

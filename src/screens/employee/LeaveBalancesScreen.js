@@ -9,7 +9,8 @@ import { queryLeaveBalances } from '../../services/leave.service';
 
 /** The user's own balances, or those of the route's `member`. */
 export const LeaveBalancesScreen = ({ route }) => {
-    const [year, setYear] = useState(getYear(useToday()));
+    const currentYear = getYear(useToday());
+    const [year, setYear] = useState(route.params.year ?? currentYear);
     return (
         <ListPage
             list={usePagedList(queryLeaveBalances(year, route.params.member?.id))}
