@@ -105,3 +105,14 @@ test('approved remote work lets a member clock in outside the radius', async ({
     await phone.tap('Clock in');
     await expect.poll(async () => (await employee.get('/home')).today?.radiusWaiver).toBe('remote_work');
 });
+
+test("a second tap after the shift's end asks before it clocks out", async ({
+    server,
+    company,
+    openPhone,
+}) => {
+    server.setTime('2027-01-11 18:00');
+    const phone = await openPhone(company.employee);
+    await phone.tap('Clock in', 'Clock in', 'Clock out');
+    await expect(phone.getText(/^You have only just clocked in/)).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { toWallClock } from '@rekan/rules/timeZones';
+import { MINUTE_MS, toWallClock } from '@rekan/rules/timeZones';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
@@ -38,12 +38,24 @@ const TickingClock = () => {
 export const ClockScreen = () => {
     const { t, formatTime } = useFormat();
     const clockState = useClockState();
-    const { shift, nextIntent, radiusWaiver } = clockState;
+    const { shift, record, nextIntent, radiusWaiver } = clockState;
     const tap = useClockAction(clockState);
     const earlyClockOutDialog = useDialog();
 
-    const handlePress = () =>
-        nextIntent === 'out' && new Date() < shift.endsAt ? earlyClockOutDialog.open() : tap.run();
+    const getEarlyClockOutText = () => {
+        const now = new Date();
+        if (now < shift.endsAt) {
+            return t('attendance.earlyText', { time: formatTime(shift.endsAt) });
+        }
+        // The button turns into Clock out under the finger, so a double tap would end the day.
+        return now - new Date(record.clockIn) < MINUTE_MS ? t('attendance.justClockedInText') : null;
+    };
+
+    const handlePress = () => {
+        const warningText = nextIntent === 'out' && getEarlyClockOutText();
+        return warningText ? earlyClockOutDialog.open(warningText) : tap.run();
+    };
+
     const footer = (
         <>
             {tap.error && <Callout tone="danger" text={describeError(tap.error)} />}
@@ -67,7 +79,7 @@ export const ClockScreen = () => {
                 dialog={earlyClockOutDialog}
                 tone="accent"
                 title={t('attendance.earlyQuestion')}
-                text={t('attendance.earlyText', { time: formatTime(shift.endsAt) })}
+                text={earlyClockOutDialog.subject}
                 confirmLabel={t('attendance.clock.out')}
                 onConfirm={tap.run}
             />
