@@ -13,6 +13,7 @@ import { RefreshFailure } from '../../components/QueryState';
 import { useClockState } from '../../hooks/useClockState';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasApprovals, useHome, useHomeQuery } from '../../hooks/useHome';
+import { getGreetingName } from '../../utils/text';
 
 const DAY_PART_ENDS = { morning: '11:00', midday: '15:00', afternoon: '18:00', evening: '24:00' };
 
@@ -37,7 +38,7 @@ export const HomeScreen = ({ navigation }) => {
             <HomeBar />
             <Page footer={clockButton}>
                 <Headline
-                    title={t(`home.greeting.${getDayPart(time)}`, { name: member.name.split(/[\s,]/)[0] })}
+                    title={t(`home.greeting.${getDayPart(time)}`, { name: getGreetingName(member.name) })}
                     detail={formatDate(date, 'EEEE, d MMMM')}
                 />
                 <OfflineBanner text={t('attendance.offlineText')} />
