@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 /** A strip of `figures`, each {label, value, tone?}. It belongs inside a Panel. */
 export const Figures = ({ figures, large }) => {
     const colors = useColors();
+    // A pair may hold amounts, which stack when they do not fit instead of breaking between digits.
+    const widthStyle = figures.length === 2 ? styles.halfWidth : styles.equalWidth;
     return (
         <View style={styles.strip}>
             {figures.map(({ label, value, tone }, index) => (
@@ -14,7 +16,12 @@ export const Figures = ({ figures, large }) => {
                     accessible
                     role="group"
                     aria-label={`${label}: ${value}`}
-                    style={[styles.figure, index > 0 && styles.divided, { borderColor: colors.divider }]}
+                    style={[
+                        styles.figure,
+                        widthStyle,
+                        index > 0 && styles.divided,
+                        { borderColor: colors.divider },
+                    ]}
                 >
                     <AppText variant={large ? 'display' : 'figure'} tone={tone} align="center">
                         {value}
@@ -29,7 +36,9 @@ export const Figures = ({ figures, large }) => {
 };
 
 const styles = StyleSheet.create({
-    strip: { flexDirection: 'row', paddingVertical: SPACING.md },
-    figure: { flex: 1, gap: 2, paddingHorizontal: 2 },
+    strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, paddingVertical: SPACING.md },
+    figure: { gap: 2, paddingHorizontal: 2 },
+    equalWidth: { flex: 1 },
+    halfWidth: { flexGrow: 1, minWidth: '49%' },
     divided: { borderLeftWidth: StyleSheet.hairlineWidth },
 });

@@ -29,25 +29,27 @@ export const PanelItem = ({
         <>
             {icon ? <AppIcon name={icon} tone={tone} /> : null}
             {personName ? <Initials name={personName} /> : null}
-            <View style={styles.texts}>
-                <View style={styles.titleLine}>
-                    <AppText variant="strong" tone={tone} style={styles.title}>
-                        {title}
-                    </AppText>
-                    {status ? <StatusChip status={status} /> : null}
+            <View style={styles.body}>
+                <View style={styles.texts}>
+                    <View style={styles.titleLine}>
+                        <AppText variant="strong" tone={tone} style={styles.title}>
+                            {title}
+                        </AppText>
+                        {status ? <StatusChip status={status} /> : null}
+                    </View>
+                    {detail ? (
+                        <AppText variant="detail" tone="muted">
+                            {detail}
+                        </AppText>
+                    ) : null}
+                    {children}
                 </View>
-                {detail ? (
-                    <AppText variant="detail" tone="muted">
-                        {detail}
+                {value !== undefined && (
+                    <AppText variant="value" tone={valueTone} align="right" style={styles.value}>
+                        {value}
                     </AppText>
-                ) : null}
-                {children}
+                )}
             </View>
-            {value !== undefined && (
-                <AppText variant="value" tone={valueTone} align="right" style={styles.value}>
-                    {value}
-                </AppText>
-            )}
             {trailing}
             {onPress && trailing === undefined && !tone && !status ? (
                 <AppIcon name="chevron-right" size={18} />
@@ -84,7 +86,16 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: SPACING.md,
     },
-    texts: { flex: 1, gap: 2 },
+    // A value that needs over half of the row moves under the texts.
+    body: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.md,
+        rowGap: 2,
+    },
+    texts: { flexGrow: 1, flexBasis: '50%', gap: 2 },
     titleLine: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -94,5 +105,5 @@ const styles = StyleSheet.create({
         rowGap: 2,
     },
     title: { maxWidth: '100%' },
-    value: { maxWidth: '55%' },
+    value: { maxWidth: '100%' },
 });

@@ -79,3 +79,16 @@ test("an amount's first digit can be replaced", async ({ company, openPhone }) =
     }
     await expect(phone.getField('Amount')).toHaveValue('3,000,000');
 });
+
+test("a payslip's totals stay on one line each on a narrow screen", async ({
+    company: { hr, employee },
+    openPhone,
+}) => {
+    const lines = [{ ...PAYSLIP_LINES[0], amount: 125_000_000 }, PAYSLIP_LINES[1]];
+    await hr.post('/admin/payslips', { memberId: employee.id, period: '2026-12', lines });
+    const phone = await openPhone(employee, { viewport: { width: 246, height: 520 } });
+    await phone.openTab('Finance', 'December 2026');
+    const measureHeight = async name =>
+        (await phone.page.getByRole('group', { name }).getByText(/^Rp/).boundingBox()).height;
+    expect(await measureHeight(/^Earnings/)).toBe(await measureHeight(/^Deductions/));
+});
