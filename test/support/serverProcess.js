@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { readFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
 import { ApiClient } from '../../dev/apiClient.js';
 
 const SERVER_DIRECTORY = new URL('../../server/', import.meta.url);

@@ -36,13 +36,18 @@ const NOTIFICATION_COLUMNS = {
     createdAt: 'timestamptz',
 };
 
+// A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
+const JOB_SPECS_SQL = `
+    select array_agg(cast(
+        (task, payload, null, null, ${MAX_JOB_ATTEMPTS}, null, priority, null) as graphile_worker.job_spec)) as specs
+    from ${buildRecordset('jobs', { task: 'text', payload: 'json', priority: 'integer' })}
+    having count(*) > 0`;
+
 const writeOutbox = prepareQuery(`
     with audited as (${buildBulkInsert('audit_log', 'entries', AUDIT_COLUMNS)}),
         notified as (${buildBulkInsert('notifications', 'notifications', NOTIFICATION_COLUMNS)})
     select
-        (select count(graphile_worker.add_job(
-                task, payload, priority => priority, max_attempts => ${MAX_JOB_ATTEMPTS}))
-            from ${buildRecordset('jobs', { task: 'text', payload: 'json', priority: 'integer' })}) as job_count,
+        (select count(*) from (${JOB_SPECS_SQL}) batch, graphile_worker.add_jobs(batch.specs)) as job_count,
         (select count(pg_notify('${EVENT_CHANNEL}', payload))
             from json_array_elements_text(:messageChunks) as payload) as notify_count`);
 

@@ -1,3 +1,4 @@
+import { sendInviteMail } from '../accounts/invites.js';
 import { sendPasswordResetMail } from '../accounts/passwordResets.js';
 import { deleteExpiredSessions } from '../accounts/sessions.js';
 import { remindOverdueApprovers } from '../approvals/reminders.js';
@@ -5,7 +6,6 @@ import { markAbsences } from '../attendance/absences.js';
 import { deleteUnattachedFiles } from '../files/fileStore.js';
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
-import { sendInviteMail } from '../accounts/invites.js';
 import { sendNotificationMail } from '../notifications/notificationMail.js';
 import { applyDueJobChanges } from '../people/jobChanges.js';
 import { deleteExhaustedJobs, resumeDelayedMail, unlockAbandonedJobs } from './queueMaintenance.js';

@@ -91,5 +91,7 @@ test('only jobs without attempts left are deleted', async context => {
     await addScheduledJob('sweep');
     await db('graphile_worker._private_jobs').update({ attempts: 1 });
     await deleteExhaustedJobs(queue.services);
-    assert.deepEqual(await queue.selectJobs().select('taskIdentifier'), [{ taskIdentifier: 'sendMail' }]);
+    assert.deepEqual(await queue.selectJobs().select('taskIdentifier'), [
+        { taskIdentifier: 'sendInviteMail' },
+    ]);
 });

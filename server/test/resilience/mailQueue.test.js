@@ -77,3 +77,12 @@ test('a reset code is queued ahead of earlier invites', async context => {
     const nextJob = await queue.selectJobs().orderBy(['priority', 'runAt']).first();
     assert.equal(nextJob.taskIdentifier, 'sendPasswordResetMail');
 });
+
+test('an invite that was revoked while it waited is not mailed', async t => {
+    const queue = await createMailQueue(t, database);
+    await queue.enqueueInvites(ADDRESS);
+    await database.db('invites').delete();
+    queue.startRunner();
+    await waitUntil(async () => !(await queue.selectJobs().first()));
+    assert.deepEqual(queue.deliveries, []);
+});

@@ -56,8 +56,8 @@ export const waitForBlockedSessions = (db, sessionCount) =>
 export const terminateBlockedSessions = db =>
     selectBlockedSessions(db).select(db.raw('pg_terminate_backend(pid)'));
 
-/** Every write ends with its audit entry, so this lock pauses each one just before its commit. */
-export const PAUSE_COMMITS_SQL = 'lock table audit_log in share mode';
+/** Every write ends with its audit entry or attendance record, so this lock pauses it before its commit. */
+export const PAUSE_COMMITS_SQL = 'lock table audit_log, attendance_records in share mode';
 
 /** Runs `lockSql` in a transaction, and returns a function that releases its locks. */
 export const holdLock = async (db, lockSql) => {

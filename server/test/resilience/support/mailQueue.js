@@ -3,6 +3,8 @@ import { after } from 'node:test';
 import { noop } from 'es-toolkit';
 import { SMTPServer } from 'smtp-server';
 import { createAdjustableClock } from '../../../../dev/adjustableClock.js';
+import { NIGHT_WORKPLACE } from '../../../../test/support/payloads.js';
+import { issueInvites } from '../../../src/accounts/invites.js';
 import { migrateDatabase } from '../../../src/database/migrate.js';
 import { runTransaction } from '../../../src/database/transaction.js';
 import { startJobRunner } from '../../../src/jobs/runner.js';
@@ -44,6 +46,18 @@ const startSmtpServer = async (smtpOptions, deliveries) => {
     return smtpServer;
 };
 
+const inviteToNewOrg = (services, addresses) =>
+    runTransaction(services, {}, async context => {
+        const { db, now } = context;
+        const [org] = await db('organizations').insert({ ...NIGHT_WORKPLACE, createdAt: now }, '*');
+        const fields = { orgId: org.id, name: 'Nina', role: 'employee', createdOn: '2027-01-11' };
+        const members = await db('members').insert(
+            addresses.map(email => ({ ...fields, email })),
+            '*',
+        );
+        await issueInvites({ ...context, caller: { org } }, members);
+    });
+
 /** Builds an empty queue whose mail goes to an SMTP server with `smtpOptions`. Its runner is not started. */
 export const createMailQueue = async (
     testContext,
@@ -80,13 +94,6 @@ export const createMailQueue = async (
         startRunner(scheduledJobs = {}) {
             runner = startJobRunner(services, scheduledJobs);
         },
-        enqueueInvites: (...addresses) =>
-            runTransaction(services, {}, ({ outbox }) => {
-                for (const email of addresses) {
-                    const recipient = { name: 'Nina', email, language: 'en' };
-                    const params = { code: 'ABCD2345', orgName: 'PT Contoh' };
-                    outbox.enqueueMail('sendMail', { recipient, template: 'invite', params });
-                }
-            }),
+        enqueueInvites: (...addresses) => inviteToNewOrg(services, addresses),
     };
 };
