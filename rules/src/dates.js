@@ -1,5 +1,4 @@
 // A date is a "YYYY-MM-DD" string and a month is "YYYY-MM"; both compare correctly with < and >.
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -11,7 +10,11 @@ import { parseISO } from 'date-fns/parseISO';
 /** Returns the calendar date that `localDate` has in the host's time zone. */
 export const toDateString = localDate => formatISO(localDate, { representation: 'date' });
 
-export const addDaysToDate = (date, dayCount) => toDateString(addDays(parseISO(date), dayCount));
+export const addDaysToDate = (date, dayCount) => {
+    const utcDate = new Date(date);
+    utcDate.setUTCDate(utcDate.getUTCDate() + dayCount);
+    return utcDate.toISOString().slice(0, 10);
+};
 
 export const getYear = date => Number(date.slice(0, 4));
 

@@ -29,7 +29,8 @@ export const up = knex =>
             banners_enabled boolean not null default true,
             email_enabled boolean not null default true,
             created_on date not null,
-            sort_name text generated always as (lower(name)) stored,
+            -- Only the "C" collation lets one index serve both the order and a prefix search.
+            sort_name text collate "C" generated always as (lower(name)) stored,
             search_text text generated always as (
                 lower(name || ' ' || email || ' ' || position || ' ' || department)
             ) stored,

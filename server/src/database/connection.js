@@ -31,7 +31,8 @@ export const buildConnectionOptions = ({ databaseUrl: connectionString }) => {
         // Frees the locks of a process that froze or lost its network inside a transaction.
         idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
         // pg parses only ISO dates, and a read that follows a lock must see what its last holder committed.
-        options: '-c datestyle=ISO -c default_transaction_isolation=read\\ committed',
+        // JIT compilation takes longer than any of these queries.
+        options: '-c jit=off -c datestyle=ISO -c default_transaction_isolation=read\\ committed',
     };
 };
 

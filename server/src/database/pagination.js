@@ -16,7 +16,7 @@ const getKeyValues = (row, ordering) => Object.keys(ordering.keys).map(column =>
 
 const encodeCursor = keyValues => Buffer.from(JSON.stringify(keyValues)).toString('base64url');
 
-const decodeCursor = (cursor, ordering) => {
+export const decodeCursor = (cursor, ordering) => {
     try {
         return z.tuple(Object.values(ordering.keys)).parse(JSON.parse(Buffer.from(cursor, 'base64url')));
     } catch {
@@ -25,7 +25,7 @@ const decodeCursor = (cursor, ordering) => {
 };
 
 /** Builds {items, nextCursor} from up to `limit` + 1 `rows`. */
-const buildPage = (rows, { limit }, ordering, presentRow) => {
+export const buildPage = (rows, { limit }, ordering, presentRow) => {
     const pageRows = rows.slice(0, limit);
     const nextKeys = rows.length > limit ? getKeyValues(pageRows.at(-1), ordering) : null;
     return {
@@ -34,7 +34,7 @@ const buildPage = (rows, { limit }, ordering, presentRow) => {
     };
 };
 
-const selectRowsAfter = (query, ordering, keyValues, limit) => {
+export const selectRowsAfter = (query, ordering, keyValues, limit) => {
     const columns = Object.keys(ordering.keys);
     const { direction } = ordering;
     if (keyValues) {

@@ -1,14 +1,29 @@
 import { hash } from 'node:crypto';
 import { toSnakeCase } from './naming.js';
 
+const BINDING_PATTERN = /:\w+/g;
+
 /**
  * Returns a function (db, bindings) that runs `sql` as a prepared statement and resolves to its rows.
- * `sql` uses Knex's :name bindings, so casts are written cast(x as type): Knex would read ::date as one.
+ * `sql` has :name bindings, as in Knex, so casts are written cast(x as type): ::date would be read as one.
  * It names its result columns: with a table's * it would fail once a newer process adds a column.
  */
 export const prepareQuery = sql => {
     const name = hash('sha1', sql);
-    return (db, bindings) => db.raw(sql, bindings).options({ name });
+    const bindingNames = [...new Set(sql.match(BINDING_PATTERN))].map(placeholder => placeholder.slice(1));
+    // Numbered once here, which saves Knex from scanning the text on every call.
+    const text = sql.replace(
+        BINDING_PATTERN,
+        placeholder => `$${bindingNames.indexOf(placeholder.slice(1)) + 1}`,
+    );
+
+    return (db, bindings) => {
+        const values = bindingNames.map(bindingName => bindings[bindingName]);
+        if (values.includes(undefined)) {
+            throw new TypeError(`Binding :${bindingNames[values.indexOf(undefined)]} is undefined`);
+        }
+        return db.raw(text).options({ name, values });
+    };
 };
 
 const INSTANT_FIELD_PATTERN = /(At|Since|Deadline|^clockIn|^clockOut)$/;

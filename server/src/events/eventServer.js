@@ -42,6 +42,7 @@ const startHeartbeat = (socket, sendsMessages) => {
 
 const authenticateSocket = async ({ db, clock }, registry, socket, message) => {
     const handshake = parseHandshake(message);
+    const { revocationCount } = registry;
     const caller = handshake && (await findCaller(db, handshake.token, clock.now()));
     if (!caller || socket.readyState !== WebSocket.OPEN) {
         socket.close(CLOSE_CODES.unauthenticated);
@@ -52,8 +53,8 @@ const authenticateSocket = async ({ db, clock }, registry, socket, message) => {
     startHeartbeat(socket, handshake.heartbeat);
 
     // A revocation that arrived between findCaller and registry.add found no socket to close.
-    const revokedSessionIds = await findRevokedSessionIds(db, [caller.sessionId]);
-    if (revokedSessionIds.size > 0) {
+    const mayBeRevoked = registry.revocationCount !== revocationCount;
+    if (mayBeRevoked && (await findRevokedSessionIds(db, [caller.sessionId])).size > 0) {
         socket.close(CLOSE_CODES.unauthenticated);
     }
 };

@@ -5,6 +5,7 @@ const MAX_SOCKETS_PER_MEMBER = 20;
 /** This process's authenticated sockets, by member. */
 export class SocketRegistry {
     #connectionsByMember = new Map();
+    revocationCount = 0;
 
     add(socket, { member, sessionId }) {
         const connections = [...this.#listConnections(member.id), { socket, sessionId }];
@@ -18,6 +19,7 @@ export class SocketRegistry {
 
     /** Delivers an outbox message: {memberId, event} or {memberId, revokedSessionId}. */
     deliver({ memberId, event, revokedSessionId }) {
+        this.revocationCount += revokedSessionId ? 1 : 0;
         for (const { socket, sessionId } of this.#listConnections(memberId)) {
             if (event) {
                 socket.send(JSON.stringify(event));

@@ -6,6 +6,22 @@ import { LOG_SERIALIZERS } from '../logger.js';
 import { createRouteHandler } from './dispatch.js';
 import { createErrorHandler } from './errors.js';
 
+// The server sends no pages, so it needs only the headers that stop a browser from treating a reply as one.
+const HELMET_OPTIONS = {
+    contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+};
+
 const disableCaching = (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
@@ -21,7 +37,7 @@ export const createApp = (services, routes) => {
             pinoHttp({ logger, useLevel: 'debug', serializers: LOG_SERIALIZERS, wrapSerializers: false }),
         );
     }
-    app.use(helmet(), disableCaching);
+    app.use(helmet(HELMET_OPTIONS), disableCaching);
     for (const route of routes) {
         app[route.method.toLowerCase()](route.path, createRouteHandler(services, route));
     }

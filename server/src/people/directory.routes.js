@@ -4,9 +4,10 @@ import { idParams, monthField, pageQuery } from '@rekan/rules/schemas/fields';
 import { APPROVING_ROLES, colleagueQuery } from '@rekan/rules/schemas/people';
 import { pick } from 'es-toolkit';
 import { loadPage, MEMBER_NAME_ORDER } from '../database/pagination.js';
-import { selectMemberName, toContainsPattern } from '../database/sql.js';
+import { selectMemberName } from '../database/sql.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { presentAwayTeammate, selectAwayTeammates, selectIsAway } from './away.js';
+import { loadMemberPage } from './search.js';
 
 const selectColleagues = ({ db, orgId, caller }) =>
     db('members')
@@ -29,13 +30,10 @@ export const directoryRoutes = [
             const colleagues = selectColleagues(context)
                 .select('sortName')
                 .where(pick(query, ['managerId']));
-            if (query.search) {
-                colleagues.whereLike('searchText', toContainsPattern(query.search));
-            }
             if (query.canApprove) {
                 colleagues.whereIn('role', APPROVING_ROLES);
             }
-            return loadPage(colleagues, query, MEMBER_NAME_ORDER);
+            return loadMemberPage(colleagues, query);
         },
     }),
 

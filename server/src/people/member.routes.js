@@ -1,11 +1,10 @@
 import { idParams, nameField, pageQuery } from '@rekan/rules/schemas/fields';
 import { memberChangesSchema, memberQuery } from '@rekan/rules/schemas/people';
-import { loadPage, MEMBER_NAME_ORDER } from '../database/pagination.js';
-import { toContainsPattern } from '../database/sql.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { updateMember } from './memberChanges.js';
 import { findMember } from './members.js';
 import { loadMemberProfile, selectMemberProfiles } from './profiles.js';
+import { loadMemberPage } from './search.js';
 
 const STATUS_CONDITIONS = {
     active: 'active and user_id is not null',
@@ -21,18 +20,12 @@ export const memberRoutes = [
         access: 'hr_admin',
         input: { query: memberQuery },
         handle: context => {
-            const { search, status } = context.query;
+            const { status } = context.query;
             const members = selectMemberProfiles(context);
-            if (search) {
-                members.whereRaw('(search_text like ? or employee_no = ?)', [
-                    toContainsPattern(search),
-                    search,
-                ]);
-            }
             if (status) {
                 members.whereRaw(STATUS_CONDITIONS[status]);
             }
-            return loadPage(members, context.query, MEMBER_NAME_ORDER);
+            return loadMemberPage(members, context.query, { matchesEmployeeNo: true });
         },
     }),
 

@@ -67,3 +67,18 @@ test('deleting an announcement recalls its notifications', async () => {
     await hr.delete(`/admin/announcements/${id}`);
     assert.deepEqual(await listNotificationKinds(employee), []);
 });
+
+test('search pages through the names that begin with the text, then the other matches', async () => {
+    const { hr } = await createCompany(server);
+    for (const name of ['Dewi Sari', 'Sari Puspita', 'Sarif Usman', 'Tuti Mayasari']) {
+        await addMember(hr, name);
+    }
+    const pages = [await hr.get('/colleagues?search=sari&limit=1')];
+    while (pages.at(-1).nextCursor) {
+        pages.push(await hr.get(`/colleagues?search=sari&limit=1&cursor=${pages.at(-1).nextCursor}`));
+    }
+    assert.deepEqual(
+        pages.map(({ items }) => items[0].name),
+        ['Sari Puspita', 'Sarif Usman', 'Dewi Sari', 'Tuti Mayasari'],
+    );
+});
