@@ -24,12 +24,11 @@ const waitForStep = async (context, request, requester, steps, nextStep) => {
 const approveRequest = async (context, request, requester, steps) => {
     const typeModule = REQUEST_TYPE_MODULES[request.type];
     await typeModule.verifyApproval?.(context, request, requester);
-    await saveProgress(context, request.id, {
-        status: 'approved',
-        currentStep: Math.max(0, steps.length - 1),
-        steps,
-    });
-    await typeModule.applyApproval?.(context, request, requester);
+    const progress = { status: 'approved', currentStep: Math.max(0, steps.length - 1), steps };
+    await Promise.all([
+        saveProgress(context, request.id, progress),
+        typeModule.applyApproval?.(context, request, requester),
+    ]);
 };
 
 /** Saves `steps` and hands the request to the first undecided one, or approves it. Returns its status. */

@@ -1,5 +1,6 @@
 import { idParams, nameField, pageQuery } from '@rekan/rules/schemas/fields';
 import { memberChangesSchema, memberQuery } from '@rekan/rules/schemas/people';
+import { loadPage } from '../database/pagination.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { updateMember } from './memberChanges.js';
 import { findMember } from './members.js';

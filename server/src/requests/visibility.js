@@ -35,4 +35,8 @@ export const presentRequest = ({ caller }, request) => ({
         request.steps.find(step => step.waitingSince && findActingIdentity(caller, step))?.id ?? null,
 });
 
-export const reloadRequest = async (context, id) => presentRequest(context, await findRequest(context, id));
+/** Returns the reply to a write. The outbox is written in the same round trip. */
+export const reloadRequest = async (context, id) => {
+    const [request] = await Promise.all([findRequest(context, id), context.outbox.flush()]);
+    return presentRequest(context, request);
+};
