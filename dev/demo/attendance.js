@@ -5,6 +5,7 @@ import { DEMO_LOGINS } from './logins.js';
 
 const ARRIVAL_OFFSETS_MIN = [-12, 3, -18, -7, 24, -9, 1, -4];
 const DEPARTURE_OFFSETS_MIN = [4, 17, 9, 32, 2, 48, 11];
+const ABSENT_PERSON_INDEX = 6;
 
 const listTaps = async (person, personIndex, { firstDate, today }) => {
     const { schedule } = await person.get('/home');
@@ -19,6 +20,9 @@ const listTaps = async (person, personIndex, { firstDate, today }) => {
         date => !absences.some(({ payload }) => payload.startDate <= date && date <= payload.endDate),
     );
     return dates.flatMap((date, dateIndex) => {
+        if (personIndex === ABSENT_PERSON_INDEX && dateIndex === dates.length - 3) {
+            return [];
+        }
         const { startsAt, endsAt } = getShift(schedule, date);
         const addOffset = (instant, offsets) =>
             new Date(instant.getTime() + offsets[(dateIndex + 3 * personIndex) % offsets.length] * MINUTE_MS);

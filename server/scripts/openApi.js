@@ -1,6 +1,6 @@
 import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import * as z from 'zod';
-import { ROUTES } from '../src/routes.js';
+import { API_ROUTES } from '../src/routes.js';
 
 export const OPEN_API_FILE = new URL('../../docs/openapi.json', import.meta.url);
 
@@ -60,7 +60,7 @@ export const renderOpenApi = () => {
             name: 'token',
             component: { type: 'http', scheme: 'bearer' },
         },
-        ...ROUTES.map(route => ({ type: 'route', route: describeRoute(route) })),
+        ...API_ROUTES.map(route => ({ type: 'route', route: describeRoute(route) })),
     ]);
     const document = generator.generateDocument({
         openapi: '3.1.0',

@@ -28,7 +28,7 @@ import { reportRoutes } from './reports/report.routes.js';
 import { requestRoutes } from './requests/request.routes.js';
 
 // Express tries routes in order, so the busiest subjects come first.
-export const ROUTES = [
+export const API_ROUTES = [
     ...homeRoutes,
     ...attendanceRoutes,
     ...requestRoutes,

@@ -8,7 +8,7 @@ import { createRateLimits } from './http/rateLimits.js';
 import { SCHEDULED_JOBS } from './jobs/registry.js';
 import { startJobRunner } from './jobs/runner.js';
 import { createMailer } from './mail/mailer.js';
-import { ROUTES } from './routes.js';
+import { API_ROUTES } from './routes.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -38,7 +38,10 @@ export const startServer = async ({
     const mailer = createMailer(settings, logger);
     const services = { settings, logger, clock, db, mailer, rateLimits: createRateLimits(db) };
 
-    const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(services, ROUTES));
+    const httpServer = createServer(
+        { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+        createApp(services, API_ROUTES),
+    );
     const eventServer = await startEventServer(services, httpServer);
 
     await once(httpServer.listen(settings.port, settings.host), 'listening');

@@ -34,3 +34,8 @@ export const FilterChip = ({ values, textPrefix, ...chipProps }) => {
     const { t } = useTranslation();
     return <OptionChip options={toTextOptions(values, t, textPrefix)} {...chipProps} />;
 };
+
+export const StatusFilterChip = props => {
+    const { t } = useTranslation();
+    return <FilterChip label={t('common.status')} textPrefix="common.statuses" {...props} />;
+};

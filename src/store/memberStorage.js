@@ -1,23 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect } from 'react';
-import { create } from 'zustand';
+import { useEffect, useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
 import { createTaskQueue } from '../utils/taskQueue';
 import { STORAGE_VERSION } from './persistence';
 import { useSession } from './sessionStore';
 
+const skipSubscription = () => () => {};
+
 /** Returns storage for one value that belongs to one member on one server, and survives sign-out. */
 export const createMemberStorage = (name, emptyValue) => {
-    const useLoadedValues = create(() => ({}));
+    const loadedValues = createStore(() => ({}));
     const enqueueTask = createTaskQueue();
 
     const getKey = ({ serverUrl, memberId }) => `rekan.${name}:${serverUrl}:${memberId}`;
 
     const loadValue = async key => {
-        if (!useLoadedValues.getState()[key]) {
+        if (!loadedValues.getState()[key]) {
             const stored = await AsyncStorage.getItem(key);
-            useLoadedValues.setState({ [key]: stored ? JSON.parse(stored).state : emptyValue });
+            loadedValues.setState({ [key]: stored ? JSON.parse(stored).state : emptyValue });
         }
-        return useLoadedValues.getState()[key];
+        return loadedValues.getState()[key];
     };
 
     const read = session => enqueueTask(() => loadValue(getKey(session)));
@@ -28,18 +30,19 @@ export const createMemberStorage = (name, emptyValue) => {
             const key = getKey(session);
             const state = updateValue(await loadValue(key));
             await AsyncStorage.setItem(key, JSON.stringify({ state, version: STORAGE_VERSION }));
-            useLoadedValues.setState({ [key]: state });
+            loadedValues.setState({ [key]: state });
         });
 
     /** Returns the signed-in member's value, or undefined until it has been read. */
-    const useValue = () => {
+    const useValue = ({ subscribed = true } = {}) => {
         const session = useSession();
         useEffect(() => {
             if (session) {
                 read(session);
             }
         }, [session]);
-        return useLoadedValues(values => (session ? values[getKey(session)] : undefined));
+        const getValue = () => (session ? loadedValues.getState()[getKey(session)] : undefined);
+        return useSyncExternalStore(subscribed ? loadedValues.subscribe : skipSubscription, getValue);
     };
 
     return { read, update, useValue };

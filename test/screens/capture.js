@@ -16,6 +16,7 @@ const VIEWPORTS = [
 ];
 const MAX_EXTRA_HEIGHT = 700;
 const LAYOUT_DELAY_MS = 150;
+const PDF_DELAY_MS = 3000;
 
 const pathPatterns = process.argv.slice(2).map(pattern => new RegExp(pattern));
 
@@ -39,6 +40,7 @@ const saveVariants = async (page, path) => {
         });
     };
     await page.mouse.move(0, 0);
+    await page.waitForTimeout((await page.locator('iframe').count()) * PDF_DELAY_MS);
     for (const { width, height } of VIEWPORTS) {
         await save('light', { width, height });
         await save('dark', {

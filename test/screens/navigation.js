@@ -19,6 +19,7 @@ export const startDemo = async () => {
     const server = await startTestServer({ environment: { DATABASE_POOL_SIZE: '5' } });
     server.setTime('2027-01-21 08:40');
     const { sari, budi, dewi } = await seedDemoCompany(server);
+    await server.runJob('markAbsences');
     await server.runJob('remindOverdueApprovers');
     const preview = await servePreview(server.url);
     return {

@@ -4,9 +4,9 @@ import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
 import { createTextField, emailField } from './fields.js';
 
 export const newPasswordField = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
-export const currentPasswordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const currentPasswordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
-export const codeField = createTextField(64)
+const codeField = createTextField(64)
     .min(1)
     .toUpperCase()
     .transform(code => code.replace(/[\s-]/g, ''));

@@ -17,7 +17,7 @@ import {
 export const FINANCIAL_KINDS = ['advance', 'reimbursement', 'deduction'];
 export const BILL_STATUSES = ['pending', 'authorized', 'declined'];
 export const MAX_PAYSLIP_LINES = 200;
-export const MAX_REPAYMENT_MONTHS = 12;
+const MAX_REPAYMENT_MONTHS = 12;
 
 export const repaymentMonthsField = z.number().int().min(1).max(MAX_REPAYMENT_MONTHS);
 

@@ -35,7 +35,7 @@ export const scheduleFields = z.object({
 });
 
 /** Adds the rules that span several of `scheduleFields`. */
-export const requireConsistentSchedule = schema =>
+const requireConsistentSchedule = schema =>
     schema
         .refine(({ workStart, workEnd }) => workStart !== workEnd, refuseWith('empty_work_hours', 'workEnd'))
         .refine(

@@ -23,7 +23,7 @@ const EMPTY_RECORD = {
 const VALUE_FIELDS = Object.keys(EMPTY_RECORD);
 const VALUE_COLUMNS = VALUE_FIELDS.map(toSnakeCase);
 
-export const RECORD_FIELDS = ['id', 'memberId', 'date', ...VALUE_FIELDS];
+const RECORD_FIELDS = ['id', 'memberId', 'date', ...VALUE_FIELDS];
 
 const RECORD_COLUMNS = buildColumnList('attendance_records', RECORD_FIELDS);
 

@@ -94,7 +94,7 @@ const getAuditAction = ({ active }) => {
 };
 
 /** Adds the audit entry for `diff` ({before, after}) and tells the member about a change to their job. */
-export const recordMemberUpdate = ({ actorId, outbox }, member, diff) => {
+const recordMemberUpdate = ({ actorId, outbox }, member, diff) => {
     const { id, userId } = member;
     outbox.addAuditEntry(getAuditAction(diff.after), { refId: id, memberId: id, ...diff });
     if (userId && id !== actorId && JOB_DETAIL_FIELDS.some(field => field in diff.after)) {

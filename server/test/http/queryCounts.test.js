@@ -4,7 +4,7 @@ import { ADMIN_CALLS, COMPANY_WIDE_CALLS } from '../../../bench/calls/adminCalls
 import { MEMBER_CALLS } from '../../../bench/calls/memberCalls.js';
 import { seedLargeCompany } from '../../../bench/seed.js';
 import { timeCall } from '../../../bench/timing.js';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import { setUpServer } from '../setup.js';
 
 const server = await setUpServer();
@@ -27,7 +27,7 @@ const countQueriesByRoute = async (size, monthCount) => {
 };
 
 test('the benchmark calls every route', () => {
-    assert.deepEqual(Object.keys(CALLS).sort(), ROUTES.map(({ signature }) => signature).sort());
+    assert.deepEqual(Object.keys(CALLS).sort(), API_ROUTES.map(({ signature }) => signature).sort());
 });
 
 // Company-wide work reads and writes in batches of 1,000 rows, so both sizes are below that.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import { createCompany, createEmail, createOrg, PASSWORD, setUpServer } from '../setup.js';
 import { holdLock, PAUSE_COMMITS_SQL, readTables, waitForBlockedSessions } from './support/database.js';
 import { createSampleCompany } from './support/sampleCompany.js';
@@ -30,7 +30,7 @@ const RETRY_GUARANTEES = {
 };
 
 test('every signed-in POST route is idempotent or has a stated guarantee', () => {
-    const unprotectedSignatures = ROUTES.filter(
+    const unprotectedSignatures = API_ROUTES.filter(
         ({ method, access }) => method === 'POST' && access !== 'public',
     )
         .filter(({ idempotent, signature }) => !idempotent && !RETRY_GUARANTEES[signature])

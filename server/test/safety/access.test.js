@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { invert, memoize } from 'es-toolkit';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import { createCompany, OVERTIME, setUpServer } from '../setup.js';
 import { ACCESS_TABLE, ALLOWED, listPrivateValues } from './support/accessTable.js';
 import { createSnapshot } from './support/databaseSnapshot.js';
@@ -30,7 +30,7 @@ const listLeaks = ({ callerName, text }) =>
         .map(value => ({ callerName, value }));
 
 test('the access table lists exactly the declared routes', () => {
-    assert.deepEqual(Object.keys(ACCESS_TABLE).sort(), ROUTES.map(route => route.signature).sort());
+    assert.deepEqual(Object.keys(ACCESS_TABLE).sort(), API_ROUTES.map(route => route.signature).sort());
 });
 
 /** Resolves to one {callerName, exampleIndex, ...reply} for each caller and each example of `route`. */
@@ -44,7 +44,7 @@ const collectReplies = memoize(async route => {
     return replies;
 });
 
-for (const route of ROUTES) {
+for (const route of API_ROUTES) {
     test(`${route.signature} answers each caller as the access table says`, async () => {
         const outcomes = (await collectReplies(route))
             .filter(({ exampleIndex }) => exampleIndex === 0)
@@ -54,7 +54,7 @@ for (const route of ROUTES) {
 }
 
 // A public route takes its identity from the body, not from the caller's token.
-for (const route of ROUTES.filter(({ access }) => access !== 'public')) {
+for (const route of API_ROUTES.filter(({ access }) => access !== 'public')) {
     test(`${route.signature} shows no caller another member's private values`, async () => {
         assert.deepEqual((await collectReplies(route)).flatMap(listLeaks), []);
     });
@@ -87,7 +87,7 @@ for (const route of ROUTES.filter(({ access }) => access !== 'public')) {
 
 for (const callerName of ['owner', 'colleague', 'manager', 'approver', 'hr']) {
     test(`the ${callerName} can read every private value of which they are a viewer`, async () => {
-        const readRoutes = ROUTES.filter(({ method }) => method === 'GET');
+        const readRoutes = API_ROUTES.filter(({ method }) => method === 'GET');
         const replies = (await Promise.all(readRoutes.map(route => collectReplies(route))))
             .flat()
             .filter(reply => reply.callerName === callerName);

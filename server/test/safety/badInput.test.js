@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createParseOptions } from '@rekan/rules/validation';
 import fc from 'fast-check';
 import { REQUEST_TYPE_MODULES } from '../../src/requests/types/index.js';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import { setUpServer } from '../setup.js';
 import { createSnapshot } from './support/databaseSnapshot.js';
 import {
@@ -34,7 +34,7 @@ const assertCleanRefusal = ({ status, text, changedRows }) => {
 const listIssueMessages = (schema, input) =>
     schema?.safeParse(input, createParseOptions('en')).error?.issues.map(issue => issue.message) ?? [];
 
-for (const route of ROUTES) {
+for (const route of API_ROUTES) {
     const examples = listExamples(route, scenario);
 
     test(`${route.signature} accepts its examples`, async () => {
@@ -59,7 +59,7 @@ for (const route of ROUTES) {
 }
 
 // zod also runs an object's refinements when one of its fields has failed a check.
-for (const route of ROUTES.filter(({ input }) => input.body || input.query)) {
+for (const route of API_ROUTES.filter(({ input }) => input.body || input.query)) {
     test(`the schemas of ${route.signature} handle every edge value in every field without throwing`, () => {
         for (const example of listExamples(route, scenario)) {
             const payloadSchema = REQUEST_TYPE_MODULES[example.body?.type]?.payloadSchema;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CLOSE_CODES } from '@rekan/rules/events';
 import { runTransaction } from '../../src/database/transaction.js';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import { createOrg, openEventSocket, setUpServer } from '../setup.js';
 import { createSnapshot } from './support/databaseSnapshot.js';
 import { listExamples, sendCall } from './support/routeCalls.js';
@@ -46,7 +46,7 @@ const listUnreadableEvents = async events => {
     return events.filter((_event, index) => !replies[index].ok);
 };
 
-for (const route of ROUTES.filter(({ method }) => method !== 'GET')) {
+for (const route of API_ROUTES.filter(({ method }) => method !== 'GET')) {
     test(`${route.signature} sends an event only to those who see its record before or after`, async () => {
         for (const example of listExamples(route, scenario)) {
             const { unreadableAfterCall } = await snapshot.runAndUndo(async () => {

@@ -4,7 +4,7 @@ import { startMailListener } from '../../../dev/mailListener.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 import { createLogger } from '../../src/logger.js';
-import { ROUTES } from '../../src/routes.js';
+import { API_ROUTES } from '../../src/routes.js';
 import {
     createOrg,
     extractCode,
@@ -54,7 +54,7 @@ const addPosition = ({ query, headers, body, ...call }) => ({
 
 test('no route logs a secret, or logs or stores a position that is sent to it', async () => {
     const writtenRows = [];
-    for (const route of ROUTES) {
+    for (const route of API_ROUTES) {
         for (const call of listExamples(route, scenario).map(addPosition)) {
             const { changedRows } = await snapshot.runAndUndo(() =>
                 sendCall(scenario.clients[call.caller], route, call),

@@ -2,7 +2,7 @@ import { REQUEST_TYPES } from '@rekan/rules/schemas/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/ChipButton';
-import { FilterChip } from '../../components/FilterChip';
+import { FilterChip, StatusFilterChip } from '../../components/FilterChip';
 import { ListPage } from '../../components/ListPage';
 import { PersonFilterChip } from '../../components/people/PersonFilterChip';
 import { RequestItem } from '../../components/requests/RequestItem';
@@ -22,13 +22,7 @@ export const OrgRequestListScreen = ({ route, navigation }) => {
             list={usePagedList(queryOrgRequests({ type, memberId: member?.id, ...statusFilter }))}
             toolbar={
                 <ChipRow>
-                    <FilterChip
-                        label={t('common.status')}
-                        values={STATUS_FILTERS}
-                        textPrefix="common.statuses"
-                        value={status}
-                        onChange={setStatus}
-                    />
+                    <StatusFilterChip values={STATUS_FILTERS} value={status} onChange={setStatus} />
                     <FilterChip
                         label={t('common.type')}
                         values={REQUEST_TYPES}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChipRow } from '../../components/ChipButton';
-import { FilterChip } from '../../components/FilterChip';
+import { StatusFilterChip } from '../../components/FilterChip';
 import { BillItem } from '../../components/finance/BillItem';
 import { ListPage } from '../../components/ListPage';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -19,13 +19,7 @@ export const BillListScreen = ({ route, navigation }) => {
             list={usePagedList(queryBills({ assigned, status }))}
             toolbar={
                 <ChipRow>
-                    <FilterChip
-                        label={t('common.status')}
-                        values={BILL_STATUSES}
-                        textPrefix="common.statuses"
-                        value={status}
-                        onChange={setStatus}
-                    />
+                    <StatusFilterChip values={BILL_STATUSES} value={status} onChange={setStatus} />
                 </ChipRow>
             }
             renderItem={bill => <BillItem bill={bill} />}

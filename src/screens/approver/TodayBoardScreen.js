@@ -2,7 +2,7 @@ import { BOARD_STATUSES } from '@rekan/rules/attendance';
 import { useState } from 'react';
 import { BoardFigures } from '../../components/attendance/BoardFigures';
 import { ChipRow } from '../../components/ChipButton';
-import { FilterChip } from '../../components/FilterChip';
+import { StatusFilterChip } from '../../components/FilterChip';
 import { LinkItem } from '../../components/LinkItem';
 import { ListPage } from '../../components/ListPage';
 import { Panel } from '../../components/Panel';
@@ -32,13 +32,7 @@ export const TodayBoardScreen = () => {
             list={list}
             toolbar={
                 <ChipRow>
-                    <FilterChip
-                        label={t('common.status')}
-                        values={BOARD_STATUSES}
-                        textPrefix="common.statuses"
-                        value={status}
-                        onChange={setStatus}
-                    />
+                    <StatusFilterChip values={BOARD_STATUSES} value={status} onChange={setStatus} />
                 </ChipRow>
             }
             header={

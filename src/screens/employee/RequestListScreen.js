@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChipRow } from '../../components/ChipButton';
 import { ChoiceDialog } from '../../components/ChoiceDialog';
-import { FilterChip } from '../../components/FilterChip';
+import { FilterChip, StatusFilterChip } from '../../components/FilterChip';
 import { ListPage } from '../../components/ListPage';
 import { RequestItem } from '../../components/requests/RequestItem';
 import { listFileableTypes, REQUEST_TYPE_VIEWS } from '../../components/requests/types';
@@ -43,13 +43,7 @@ export const RequestListScreen = ({ navigation }) => {
                         value={type}
                         onChange={setType}
                     />
-                    <FilterChip
-                        label={t('common.status')}
-                        values={REQUEST_STATUSES}
-                        textPrefix="common.statuses"
-                        value={status}
-                        onChange={setStatus}
-                    />
+                    <StatusFilterChip values={REQUEST_STATUSES} value={status} onChange={setStatus} />
                 </ChipRow>
             }
             renderItem={request => <RequestItem request={request} onPress={() => openRequest(request)} />}
