@@ -62,7 +62,11 @@ export const createPreviewConfig = ({ serverUrl, port, isDevelopment = false } =
             extensions: EXTENSIONS,
             alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
         },
-        optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES } },
+        optimizeDeps: {
+            // compileAppSource adds this import after Vite's scan, which would force a reload on the first visit.
+            include: ['react/jsx-runtime'],
+            rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES },
+        },
         build: {
             outDir: resolvePath('../build/preview'),
             emptyOutDir: true,
