@@ -1,8 +1,9 @@
 import { FINANCIAL_KINDS, financialEntrySchema } from '@rekan/rules/schemas/finance';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { RepaymentMonthsField } from '../../components/finance/RepaymentMonthsField';
 import { FormDate } from '../../components/form/FormDate';
 import { FormInput } from '../../components/form/FormInput';
-import { FormAmount, FormNumber } from '../../components/form/FormNumber';
+import { FormAmount } from '../../components/form/FormNumber';
 import { FormPage } from '../../components/form/FormPage';
 import { FormPerson } from '../../components/form/FormPerson';
 import { FormSelect } from '../../components/form/FormSelect';
@@ -57,14 +58,7 @@ const EntryFields = () => {
                 label={t('finance.amount')}
                 currency={advances.find(({ id }) => id === advanceId)?.currency}
             />
-            {kind === 'advance' && (
-                <FormNumber
-                    name="repaymentMonths"
-                    label={t('finance.repaymentMonths')}
-                    hint={t('finance.repaymentMonthsHint')}
-                    inputMode="numeric"
-                />
-            )}
+            {kind === 'advance' && <RepaymentMonthsField />}
             <FormDate name="date" label={t('common.date')} />
             <FormInput optional name="description" label={t('common.description')} />
         </>

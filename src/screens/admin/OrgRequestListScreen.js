@@ -1,11 +1,11 @@
-import { REQUEST_TYPES } from '@rekan/rules/schemas/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '../../components/ChipButton';
-import { FilterChip, StatusFilterChip } from '../../components/FilterChip';
+import { StatusFilterChip } from '../../components/FilterChip';
 import { ListPage } from '../../components/ListPage';
 import { PersonFilterChip } from '../../components/people/PersonFilterChip';
 import { RequestItem } from '../../components/requests/RequestItem';
+import { RequestTypeFilterChip } from '../../components/requests/RequestTypeFilterChip';
 import { usePagedList } from '../../hooks/usePagedList';
 import { queryOrgRequests } from '../../services/request.service';
 
@@ -23,13 +23,7 @@ export const OrgRequestListScreen = ({ route, navigation }) => {
             toolbar={
                 <ChipRow>
                     <StatusFilterChip values={STATUS_FILTERS} value={status} onChange={setStatus} />
-                    <FilterChip
-                        label={t('common.type')}
-                        values={REQUEST_TYPES}
-                        textPrefix="requests.types"
-                        value={type}
-                        onChange={setType}
-                    />
+                    <RequestTypeFilterChip value={type} onChange={setType} />
                     <PersonFilterChip person={member} onChange={setMember} />
                 </ChipRow>
             }

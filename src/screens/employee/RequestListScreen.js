@@ -1,12 +1,13 @@
-import { REQUEST_STATUSES, REQUEST_TYPES } from '@rekan/rules/schemas/requests';
+import { REQUEST_STATUSES } from '@rekan/rules/schemas/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChipRow } from '../../components/ChipButton';
 import { ChoiceDialog } from '../../components/ChoiceDialog';
-import { FilterChip, StatusFilterChip } from '../../components/FilterChip';
+import { StatusFilterChip } from '../../components/FilterChip';
 import { ListPage } from '../../components/ListPage';
 import { RequestItem } from '../../components/requests/RequestItem';
+import { RequestTypeFilterChip } from '../../components/requests/RequestTypeFilterChip';
 import { listFileableTypes, REQUEST_TYPE_VIEWS } from '../../components/requests/types';
 import { useDialog } from '../../hooks/useDialog';
 import { useHome } from '../../hooks/useHome';
@@ -36,13 +37,7 @@ export const RequestListScreen = ({ navigation }) => {
             items={items}
             toolbar={
                 <ChipRow>
-                    <FilterChip
-                        label={t('common.type')}
-                        values={REQUEST_TYPES}
-                        textPrefix="requests.types"
-                        value={type}
-                        onChange={setType}
-                    />
+                    <RequestTypeFilterChip value={type} onChange={setType} />
                     <StatusFilterChip values={REQUEST_STATUSES} value={status} onChange={setStatus} />
                 </ChipRow>
             }

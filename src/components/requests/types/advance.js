@@ -4,8 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHome } from '../../../hooks/useHome';
 import { FactPanel } from '../../FactPanel';
+import { RepaymentMonthsField } from '../../finance/RepaymentMonthsField';
 import { FormInput } from '../../form/FormInput';
-import { FormAmount, FormNumber } from '../../form/FormNumber';
+import { FormAmount } from '../../form/FormNumber';
 
 const termsSchema = advancePayloadSchema.pick({ amount: true, repaymentMonths: true });
 
@@ -27,12 +28,7 @@ const AdvanceFields = () => {
     return (
         <>
             <FormAmount name="amount" label={t('finance.amount')} />
-            <FormNumber
-                name="repaymentMonths"
-                label={t('finance.repaymentMonths')}
-                hint={t('finance.repaymentMonthsHint')}
-                inputMode="numeric"
-            />
+            <RepaymentMonthsField />
             <InstalmentPreview />
             <FormInput multiline name="purpose" label={t('requests.purpose')} />
         </>
