@@ -57,7 +57,7 @@ export const inviteRoutes = [
         input: { body: inviteSchema },
         orgLock: 'exclusive',
         handle: async context => {
-            const { db, services, outbox, body } = context;
+            const { db, services, body } = context;
             if (await findAccount(db, body.email)) {
                 throw new Refusal('email_has_account', { field: 'email' });
             }
@@ -69,7 +69,6 @@ export const inviteRoutes = [
                 ? await updateMember(context, existingMember, body)
                 : await createMember(context, body);
             const [{ code, expiresAt }] = await issueInvites(context, [member]);
-            outbox.addAuditEntry('member.invited', { refId: member.id, memberId: member.id });
             const mailed = Boolean(services.mailer);
             return { code, expiresAt, mailed, member: await loadMemberProfile(context, member.id) };
         },
@@ -85,19 +84,10 @@ export const inviteRoutes = [
             if (!services.mailer) {
                 throw new Refusal('mail_not_configured');
             }
-            const uninvited = selectUninvitedMembers(context).select(
-                'id',
-                'sortName',
-                'name',
-                'email',
-                'language',
-            );
+            const uninvited = selectUninvitedMembers(context).select('id', 'sortName');
             let invitedCount = 0;
             for await (const members of iterateBatches(uninvited, MEMBER_NAME_ORDER)) {
                 await issueInvites(context, members);
-                members.forEach(({ id }) =>
-                    outbox.addAuditEntry('member.invited', { refId: id, memberId: id }),
-                );
                 await outbox.flush();
                 invitedCount += members.length;
             }

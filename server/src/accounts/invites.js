@@ -20,7 +20,8 @@ export const issueInvites = async ({ db, now, caller, outbox }, members) => {
     }));
     await db.raw(UPSERT_INVITES, { rows: JSON.stringify(rows) });
 
-    for (const { code } of invites) {
+    for (const { member, code } of invites) {
+        outbox.addAuditEntry('member.invited', { refId: member.id, memberId: member.id });
         outbox.enqueueMail('sendInviteMail', { code, orgName: caller.org.name });
     }
     return invites;

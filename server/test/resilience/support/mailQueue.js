@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after } from 'node:test';
 import { noop } from 'es-toolkit';
@@ -47,10 +48,13 @@ const startSmtpServer = async (smtpOptions, deliveries) => {
 };
 
 const inviteToNewOrg = (services, addresses) =>
-    runTransaction(services, {}, async context => {
-        const { db, now } = context;
-        const [org] = await db('organizations').insert({ ...NIGHT_WORKPLACE, createdAt: now }, '*');
-        const fields = { orgId: org.id, name: 'Nina', role: 'employee', createdOn: '2027-01-11' };
+    runTransaction(services, { orgId: randomUUID() }, async context => {
+        const { db, now, orgId } = context;
+        const [org] = await db('organizations').insert(
+            { ...NIGHT_WORKPLACE, id: orgId, createdAt: now },
+            '*',
+        );
+        const fields = { orgId, name: 'Nina', role: 'employee', createdOn: '2027-01-11' };
         const members = await db('members').insert(
             addresses.map(email => ({ ...fields, email })),
             '*',
