@@ -12,7 +12,7 @@ import { slicePage } from '../database/pagination.js';
 import { defineRoute, requireFound } from '../http/route.js';
 import { loadSelfOrSupervised, lockMember } from '../people/members.js';
 import { recordTap } from './clocking.js';
-import { correctAttendance, findRepeatedCorrection } from './corrections.js';
+import { correctAttendance, isRepeatedCorrection, planCorrection } from './corrections.js';
 import { sumWeekOvertimeMinutes } from './overtime.js';
 import { listRecords, presentRecord } from './records.js';
 import { loadTodayBoard } from './todayBoard.js';
@@ -76,12 +76,11 @@ export const attendanceRoutes = [
                 body,
             } = context;
             const member = requireFound(await lockMember(context, memberId));
-            const correction = { ...body, date };
-            const unchangedRecord = await findRepeatedCorrection(context, member, correction);
-            if (unchangedRecord) {
-                return presentRecord(unchangedRecord, now);
+            const plan = await planCorrection(context, member, date, body);
+            if (isRepeatedCorrection(context, plan, body.reason)) {
+                return presentRecord(plan.record, now);
             }
-            const record = await correctAttendance(context, member, correction);
+            const record = await correctAttendance(context, member, plan, body.reason);
             outbox.notifyMembers([memberId], {
                 kind: 'attendance_corrected',
                 refId: record.id,

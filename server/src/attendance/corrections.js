@@ -38,21 +38,19 @@ const getStatusFields = async ({ db }, member, { shift, record, clockIn }) => {
     return { ...getShiftFields(schedule, shift), ...verdict };
 };
 
-/** Returns the record if it already holds this correction by the actor, as on a retry, else null. */
-export const findRepeatedCorrection = async (context, member, { date, reason, ...times }) => {
-    const { record, clockIn, clockOut } = await planCorrection(context, member, date, times);
+/** Whether the plan's record already holds this correction by the actor, as on a retry. */
+export const isRepeatedCorrection = (context, { record, clockIn, clockOut }, reason) => {
     const fields = {
         clockIn: clockIn?.toISOString() ?? null,
         clockOut: clockOut?.toISOString() ?? null,
         correctedBy: context.actorId,
         correctionReason: reason,
     };
-    return record && isEqual(pick(record, Object.keys(fields)), fields) ? record : null;
+    return Boolean(record) && isEqual(pick(record, Object.keys(fields)), fields);
 };
 
-/** Corrects the record of `date`. `member` must be locked. */
-export const correctAttendance = async (context, member, { date, reason, ...times }) => {
-    const plan = await planCorrection(context, member, date, times);
+/** Saves `plan`, the result of planCorrection. `member` must have been locked before it was made. */
+export const correctAttendance = async (context, member, plan, reason) => {
     const { record, clockIn, clockOut } = plan;
     const correctedRecord = await saveRecord(context, {
         ...record,

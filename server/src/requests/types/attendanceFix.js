@@ -25,6 +25,11 @@ export const attendanceFixType = {
 
     verifyApproval: planFix,
 
-    applyApproval: (context, { payload }, requester) =>
-        correctAttendance(context, requester, { ...payload, ...getRequestedTimes(payload) }),
+    applyApproval: async (context, request, requester) =>
+        correctAttendance(
+            context,
+            requester,
+            await planFix(context, request, requester),
+            request.payload.reason,
+        ),
 };
