@@ -85,12 +85,13 @@ export const presentBalance = (account, { year, today, language }) => {
     };
 };
 
+export const findFirstShortBalance = (accounts, today) =>
+    accounts.map(account => findShortBalance(account, today)).find(Boolean);
+
 /** Refuses the input `field` if this transaction's changes leave any of `members` below what they have used. */
 export const requireCoveredBalances = async (context, members, field) => {
     for (const { member, accounts } of await loadAccountsOfMembers(context, members)) {
-        const balance = accounts
-            .map(account => findShortBalance(account, context.caller.today))
-            .find(Boolean);
+        const balance = findFirstShortBalance(accounts, context.caller.today);
         if (balance) {
             const params = { name: member.name, used: balance.used, year: String(balance.year) };
             throw new Refusal('quota_below_used', { field, params });

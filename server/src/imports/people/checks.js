@@ -1,6 +1,5 @@
 // The rules that span rows or need the database. `scope` is described in rows.js.
-import { findShortBalance } from '@rekan/rules/leaveBalance';
-import { loadAccountsOfMembers } from '../../leave/accounts.js';
+import { findFirstShortBalance, loadAccountsOfMembers } from '../../leave/accounts.js';
 import { iterateChunks } from '../../spreadsheets/chunks.js';
 import { locateCell } from '../IssueLog.js';
 import { reportShortBalance } from '../leave/openingBalance.js';
@@ -43,9 +42,7 @@ export const checkJoinDates = async (context, { sheet, issues }, rows) => {
             chunk.map(({ member }) => member),
         );
         results.forEach(({ member, accounts }, index) => {
-            const balance = accounts
-                .map(account => findShortBalance(account, context.caller.today))
-                .find(Boolean);
+            const balance = findFirstShortBalance(accounts, context.caller.today);
             if (balance) {
                 reportShortBalance(
                     issues,
