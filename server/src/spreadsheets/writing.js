@@ -1,6 +1,6 @@
-// The libraries are loaded on first use, because they add to the start-up time and memory of every process.
 import { PassThrough } from 'node:stream';
 import { SHEET_MIME_TYPES } from '@rekan/rules/spreadsheets';
+import Papa from 'papaparse';
 import { FileReply } from '../http/fileReply.js';
 import { iterateChunks } from './chunks.js';
 
@@ -19,15 +19,13 @@ const COLUMN_TYPES = {
 
 const listValues = (columns, item) => columns.map(column => column.getValue(item) ?? null);
 
-async function* generateCsv(Papa, { columns, batches }) {
+async function* generateCsv({ columns, batches }) {
     const toLines = rows => `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
     yield BYTE_ORDER_MARK + toLines([columns.map(({ heading }) => heading)]);
     for await (const items of batches) {
         yield toLines(items.map(item => listValues(columns, item)));
     }
 }
-
-const createCsvContent = async table => generateCsv((await import('papaparse')).default, table);
 
 // XLSX reads "_x0041_" as "A", and ExcelJS does not escape it.
 const escapeXlsxValue = value =>
@@ -56,6 +54,7 @@ const fillWorkbook = async (workbook, output, { title, columns, batches }) => {
 };
 
 const createXlsxContent = async table => {
+    // Loaded on first use, because it adds to the start-up time and memory of every process.
     const { default: ExcelJS } = await import('exceljs');
     const output = new PassThrough();
     // Without shared strings ExcelJS stores text as formula results, which SheetJS unescapes twice.
@@ -73,5 +72,5 @@ export const createSheetReply = async (table, format, name = table.title) =>
     new FileReply({
         name,
         mime: SHEET_MIME_TYPES[format],
-        content: await (format === 'csv' ? createCsvContent(table) : createXlsxContent(table)),
+        content: format === 'csv' ? generateCsv(table) : await createXlsxContent(table),
     });
